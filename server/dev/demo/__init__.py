@@ -1,0 +1,1 @@
+"""Demo data: fictional people and animals, created through the API."""

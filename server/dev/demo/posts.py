@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+def seed_posts(context: DemoContext) -> None:
+    pass

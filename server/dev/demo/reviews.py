@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+def seed_reviews(context: DemoContext) -> None:
+    pass

@@ -1,0 +1,72 @@
+"""The server of one Playwright worker: a scratch database, a free port, and `/testing` routes to arrange a test."""
+
+import signal
+import socket
+import sys
+from dataclasses import replace
+from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import typer
+import uvicorn
+from fastapi import APIRouter
+from sqlalchemy import update
+
+from dev.application import create_dev_app, create_dev_services, create_dev_settings
+from dev.databases import delete_user_data, open_scratch_database
+from dev.demo.seed import seed_demo_data
+from dev.fakes import SentMail, TerminalMailer
+from lamella.accounts.models import User
+from lamella.core.dependencies import CurrentRuntime, CurrentTransaction
+from lamella.membership.service import set_tier_by_email
+from lamella.membership.tiers import Tier
+from lamella.workflows.database_setup import prepare_database
+
+mailer = TerminalMailer()
+router = APIRouter(prefix="/testing")
+
+
+@router.post("/reset")
+def reset_database(runtime: CurrentRuntime) -> None:
+    delete_user_data(runtime.engine)
+    mailer.sent_mails.clear()
+
+
+@router.get("/mails")
+def list_sent_mails() -> list[SentMail]:
+    return mailer.sent_mails
+
+
+@router.post("/set-tier")
+def set_tier(email: str, tier: Tier, transaction: CurrentTransaction) -> None:
+    set_tier_by_email(transaction.session, email=email, tier=tier, expires_at=transaction.now + timedelta(days=31))
+
+
+@router.post("/grant-editor")
+def grant_editor(email: str, transaction: CurrentTransaction) -> None:
+    transaction.session.execute(update(User).where(User.email == email).values(is_editor=True, is_email_verified=True))
+
+
+def main(demo: bool = False) -> None:
+    # The default handler would end the process before the scratch database is dropped.
+    signal.signal(signal.SIGTERM, lambda _signal, _frame: sys.exit())
+    with (
+        open_scratch_database() as database_url,
+        TemporaryDirectory() as media_directory,
+        socket.create_server(("127.0.0.1", 0)) as listener,
+    ):
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
+        port = listener.getsockname()[1]
+        prepare_database(database_url)
+        settings = create_dev_settings(database_url=database_url, media_directory=Path(media_directory), port=port)
+        if demo:
+            seed_demo_data(settings)
+        app = create_dev_app(settings, replace(create_dev_services(), mailer=mailer))
+        app.include_router(router)
+        print(f"api_url=http://127.0.0.1:{port}", flush=True)
+        uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)).run([listener])
+
+
+if __name__ == "__main__":
+    typer.run(main)

@@ -1,0 +1,50 @@
+"""Reads and edits the signed-in user's own profile."""
+
+from sqlalchemy.orm import Session
+
+from lamella.accounts.models import User
+from lamella.accounts.schemas import Account, AccountUpdate
+from lamella.core.runtime import Transaction
+from lamella.media.schemas import build_optional_photo
+from lamella.media.service import resolve_optional_photo_url
+from lamella.membership.tiers import TIER_LIMITS
+from lamella.membership.usage import get_tier_usage
+
+# About 1 km: most breeders work from home.
+COORDINATE_DECIMALS = 2
+
+
+def build_account(transaction: Transaction, *, user: User) -> Account:
+    tier = user.get_tier(transaction.now)
+    avatar = build_optional_photo(user.avatar, public_url=transaction.public_url)
+    return Account(
+        id=user.id,
+        email=user.email,
+        display_name=user.display_name,
+        avatar=avatar,
+        avatar_url=avatar.url if avatar else None,
+        is_breeder=user.is_breeder,
+        is_editor=user.is_editor,
+        slug=user.slug,
+        shop_name=user.shop_name,
+        city=user.city,
+        lat=user.lat,
+        lng=user.lng,
+        time_zone=user.time_zone,
+        tier=tier,
+        tier_expires_at=user.tier_expires_at,
+        limits=TIER_LIMITS[tier],
+        usage=get_tier_usage(transaction.session, user_id=user.id),
+        created_at=user.created_at,
+    )
+
+
+def update_profile(session: Session, *, user: User, values: AccountUpdate) -> None:
+    for name, value in values.model_dump(by_alias=False, exclude_unset=True).items():
+        if name == "avatar_url":
+            user.avatar = resolve_optional_photo_url(session, owner_id=user.id, photo_url=value)
+        elif name in {"lat", "lng"} and value is not None:
+            setattr(user, name, round(value, COORDINATE_DECIMALS))
+        else:
+            setattr(user, name, value)
+    session.flush()

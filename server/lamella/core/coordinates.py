@@ -1,0 +1,8 @@
+"""Coordinates in degrees."""
+
+from typing import Annotated
+
+from pydantic import Field
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]

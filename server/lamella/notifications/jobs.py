@@ -1,0 +1,3 @@
+from lamella.core.jobs import Job
+
+JOBS: list[Job] = []

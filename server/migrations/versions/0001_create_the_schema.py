@@ -1,0 +1,208 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import mysql
+
+from lamella.core import database
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "user",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.String(length=255), nullable=True),
+        sa.Column("is_editor", sa.Boolean(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("display_name", sa.String(length=80), nullable=False),
+        sa.Column("avatar", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("city", sa.String(length=200), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("time_zone", sa.String(length=64), nullable=False),
+        sa.Column("is_breeder", sa.Boolean(), nullable=False),
+        sa.Column("slug", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("shop_name", sa.String(length=80), nullable=True),
+        sa.Column("cover", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("offers_pickup", sa.Boolean(), nullable=False),
+        sa.Column("offers_shipping", sa.Boolean(), nullable=False),
+        sa.Column("story", mysql.MEDIUMTEXT(), nullable=True),
+        sa.Column("policy", sa.Text(), nullable=True),
+        sa.Column("links", sa.JSON(), nullable=False),
+        sa.Column(
+            "granted_tier", sa.Enum("free", "plus", "pro", name="tier", native_enum=False, length=24), nullable=False
+        ),
+        sa.Column("tier_expires_at", database.UtcDateTime(fsp=6), nullable=True),
+        sa.Column("record_revision", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", name=op.f("uq_user_email")),
+        sa.UniqueConstraint("slug", name=op.f("uq_user_slug")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index("ix_user_location", "user", ["is_breeder", "hidden", "lat", "lng"], unique=False)
+    op.create_table(
+        "animal",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("species", sa.String(length=80), nullable=False),
+        sa.Column("morphs", sa.JSON(), nullable=False),
+        sa.Column(
+            "sex", sa.Enum("male", "female", "unsexed", name="sex", native_enum=False, length=24), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("active", "sold", "deceased", name="animalstatus", native_enum=False, length=24),
+            nullable=False,
+        ),
+        sa.Column("hatch_date", sa.Date(), nullable=True),
+        sa.Column("season", sa.Integer(), nullable=False),
+        sa.Column("sire_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("dam_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("external_sire", sa.String(length=80), nullable=True),
+        sa.Column("external_dam", sa.String(length=80), nullable=True),
+        sa.Column("photos", sa.JSON(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("field_updated_at", sa.JSON(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_animal_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_animal_dam_id"), "animal", ["dam_id"], unique=False)
+    op.create_index(op.f("ix_animal_owner_id_revision"), "animal", ["owner_id", "revision"], unique=False)
+    op.create_index(
+        op.f("ix_animal_owner_id_status_is_deleted"), "animal", ["owner_id", "status", "is_deleted"], unique=False
+    )
+    op.create_index(op.f("ix_animal_sire_id"), "animal", ["sire_id"], unique=False)
+    op.create_table(
+        "auth_session",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("expires_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_auth_session_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_auth_session_expires_at"), "auth_session", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
+    op.create_table(
+        "clutch",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("pairing_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("laid_on", sa.Date(), nullable=False),
+        sa.Column("egg_count", sa.Integer(), nullable=False),
+        sa.Column("incubation_temp_c", sa.Double(), nullable=True),
+        sa.Column("incubation_days", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("field_updated_at", sa.JSON(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_clutch_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_clutch_owner_id_revision"), "clutch", ["owner_id", "revision"], unique=False)
+    op.create_index(op.f("ix_clutch_pairing_id"), "clutch", ["pairing_id"], unique=False)
+    op.create_table(
+        "egg",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("clutch_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("index", sa.Integer(), nullable=False),
+        sa.Column("expected_hatch", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("incubating", "hatched", "infertile", "failed", name="eggstatus", native_enum=False, length=24),
+            nullable=False,
+        ),
+        sa.Column("hatched_on", sa.Date(), nullable=True),
+        sa.Column("hatched_animal_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("field_updated_at", sa.JSON(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_egg_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_egg_clutch_id"), "egg", ["clutch_id"], unique=False)
+    op.create_index(op.f("ix_egg_owner_id_revision"), "egg", ["owner_id", "revision"], unique=False)
+    op.create_index(op.f("ix_egg_status_expected_hatch"), "egg", ["status", "expected_hatch"], unique=False)
+    op.create_table(
+        "pairing",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("male_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("female_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("season", sa.Integer(), nullable=False),
+        sa.Column("paired_on", sa.Date(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("field_updated_at", sa.JSON(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_pairing_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_pairing_female_id"), "pairing", ["female_id"], unique=False)
+    op.create_index(op.f("ix_pairing_male_id"), "pairing", ["male_id"], unique=False)
+    op.create_index(op.f("ix_pairing_owner_id_revision"), "pairing", ["owner_id", "revision"], unique=False)
+    op.create_table(
+        "upload",
+        sa.Column("key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("thumbhash", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_upload_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("key"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_upload_owner_id"), "upload", ["owner_id"], unique=False)
+    op.create_table(
+        "listing",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("animal_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("breeder_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("price", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.Column("currency", sa.String(length=3), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("available", "reserved", "sold", "withdrawn", name="listingstatus", native_enum=False, length=24),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["animal_id"], ["animal.id"], name=op.f("fk_listing_animal_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["breeder_id"], ["user.id"], name=op.f("fk_listing_breeder_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_listing_animal_id"), "listing", ["animal_id"], unique=False)
+    op.create_index(
+        op.f("ix_listing_breeder_id_status_hidden_id"),
+        "listing",
+        ["breeder_id", "status", "hidden", "id"],
+        unique=False,
+    )

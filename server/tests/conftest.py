@@ -1,0 +1,86 @@
+from datetime import UTC, datetime
+
+import hypothesis
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.application import create_dev_settings
+from dev.databases import delete_user_data, open_scratch_database
+from dev.fake_receipt_verifier import FakeReceiptVerifier
+from dev.fakes import FakeClock, RecordingPushSender, TerminalMailer
+from lamella.application import create_app
+from lamella.core.migrations import upgrade_database
+from lamella.core.rate_limiter import RateLimiter
+from lamella.core.services import Services
+from tests.support.users import create_breeder, create_keeper
+
+START_TIME = datetime(2026, 6, 15, 12, tzinfo=UTC)
+
+hypothesis.settings.register_profile(
+    "seeded", derandomize=True, deadline=None, database=None, suppress_health_check=list(hypothesis.HealthCheck)
+)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def session_client(tmp_path_factory):
+    """One application for the whole run, because building one takes longer than most tests."""
+    with open_scratch_database() as database_url:
+        upgrade_database(database_url)
+        settings = create_dev_settings(database_url=database_url, media_directory=tmp_path_factory.mktemp("media"))
+        overrides = {"public_url": "http://testserver", "run_scheduler": False, "redis_url": None}
+        with TestClient(create_app(settings.model_copy(update=overrides), create_services())) as client:
+            yield client
+
+
+def create_services(**overrides):
+    fakes = {
+        "mailer": TerminalMailer(),
+        "receipt_verifier": FakeReceiptVerifier(),
+        "push_sender": RecordingPushSender(),
+    }
+    return Services(**fakes | overrides)
+
+
+@pytest.fixture
+def clock():
+    return FakeClock(START_TIME)
+
+
+@pytest.fixture
+def mailer():
+    return TerminalMailer()
+
+
+@pytest.fixture
+def push_sender():
+    return RecordingPushSender()
+
+
+@pytest.fixture
+def runtime(session_client, monkeypatch, clock, mailer, push_sender):
+    """The runtime with an empty database and new fakes. A test may change its settings and services."""
+    runtime = session_client.app.state.runtime
+    delete_user_data(runtime.engine)
+    services = create_services(mailer=mailer, push_sender=push_sender, get_now=clock.get_now)
+    monkeypatch.setattr(runtime, "services", services)
+    monkeypatch.setattr(runtime, "settings", runtime.settings.model_copy(deep=True))
+    monkeypatch.setattr(runtime, "rate_limiter", RateLimiter(None))
+    return runtime
+
+
+@pytest.fixture
+def client(session_client, runtime):
+    """A client without a token."""
+    session_client.cookies.clear()
+    return session_client
+
+
+@pytest.fixture
+def keeper(client):
+    return create_keeper(client)
+
+
+@pytest.fixture
+def breeder(client):
+    return create_breeder(client)
