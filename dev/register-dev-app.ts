@@ -1,0 +1,18 @@
+import { createApp } from "@/create-app";
+import type { Services } from "@/services/types";
+import { registerRootComponent } from "expo";
+
+import { createFakeBilling } from "./fakes/billing";
+import { createFakePush } from "./fakes/push";
+
+const DEV_API_PORT = 8000;
+
+/** `host` is the machine that serves the bundle, which also runs the API. */
+export function getDevApiUrl(host: string): string {
+  return globalThis.lamellaApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_API_PORT}`;
+}
+
+export function registerDevApp(services: Omit<Services, "billing" | "push">): void {
+  globalThis.lamellaFakes = { billing: createFakeBilling(), push: createFakePush() };
+  registerRootComponent(createApp({ ...services, ...globalThis.lamellaFakes }));
+}

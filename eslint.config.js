@@ -1,0 +1,50 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+/** Each layer may import only from those after it. */
+const LAYERS = [["app"], ["components"], ["hooks"], ["api", "state", "services"], ["utils"], ["constants", "i18n"]];
+
+const getSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: getSourcePaths(layer),
+  from: getSourcePaths(LAYERS.slice(0, index + 1).flat()),
+}));
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist", "**/.expo", "server", "src/api/schema.d.ts", "**/expo-env.d.ts", "test-results"]),
+  expoConfig,
+  {
+    rules: {
+      "no-nested-ternary": "error",
+      "import/order": [
+        "error",
+        {
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+          groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
+        },
+      ],
+      // tsc checks these, and the rules would parse every imported package.
+      "import/default": "off",
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/no-explicit-any": "error", "@typescript-eslint/no-non-null-assertion": "error" },
+  },
+  {
+    files: ["index.ts", "src/**"],
+    ignores: ["**/__tests__/**"],
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        { zones: [...layerZones, { target: ["./index.ts", "./src"], from: ["./dev", "./test"] }] },
+      ],
+    },
+  },
+  { files: ["dev/index.ts", "test/setup.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+]);

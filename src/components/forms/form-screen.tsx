@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+
+import { FormBody } from "@/components/forms/form-body";
+import { Button } from "@/components/ui/button";
+import { Notice } from "@/components/ui/notice";
+import { StackScreen } from "@/components/ui/screen";
+import type { FormSubmission } from "@/hooks/forms/use-submit-form";
+import { t } from "@/i18n";
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  /** The result of `useEditorForm` or `useSubmitForm`. */
+  editor: FormSubmission & { hasRestoredDraft?: boolean };
+  actions?: ReactNode;
+  offlineText?: string;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  submitLabel,
+  editor,
+  offlineText = t("common.offlineForm"),
+  children,
+  ...screenProps
+}: FormScreenProps) {
+  const footer = (
+    <>
+      {editor.errorText !== null && <Notice tone="destructive" text={editor.errorText} />}
+      <Button label={submitLabel} isPending={editor.isSaving} onPress={editor.submitForm} />
+    </>
+  );
+  return (
+    <StackScreen isEditor offlineText={offlineText} {...screenProps}>
+      <FormBody footer={footer}>
+        {editor.hasRestoredDraft && (
+          <Notice tone="brand" icon="document-text-outline" text={t("common.draftRestored")} />
+        )}
+        {children}
+      </FormBody>
+    </StackScreen>
+  );
+}

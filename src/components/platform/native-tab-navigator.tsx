@@ -1,0 +1,45 @@
+import { NativeTabs } from "expo-router/native-tabs";
+import type { ComponentProps } from "react";
+import { Platform } from "react-native";
+
+import { fontFamilies } from "@/constants/text-variants";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+import type { TabName, TabNavigatorProps } from "@/services/platform-components";
+
+const tabIcons: Record<TabName, ComponentProps<typeof NativeTabs.Trigger.Icon>> = {
+  index: { sf: { default: "safari", selected: "safari.fill" }, md: "explore" },
+  today: { sf: { default: "newspaper", selected: "newspaper.fill" }, md: "newspaper" },
+  lounge: { sf: { default: "person.2", selected: "person.2.fill" }, md: "group" },
+  breeding: { sf: { default: "oval.portrait", selected: "oval.portrait.fill" }, md: "egg" },
+  me: { sf: { default: "person.crop.circle", selected: "person.crop.circle.fill" }, md: "account_circle" },
+};
+
+export function NativeTabNavigator({ tabs }: TabNavigatorProps) {
+  const colors = useColorTokens();
+  return (
+    <NativeTabs
+      backgroundColor={colors.card}
+      indicatorColor={colors.brandTint}
+      iconColor={{ default: colors.mutedForeground, selected: colors.brand }}
+      labelStyle={{
+        default: { color: colors.mutedForeground, fontFamily: fontFamilies.semibold },
+        selected: { color: colors.brand, fontFamily: fontFamilies.semibold },
+      }}
+      labelVisibilityMode="labeled"
+      disableTransparentOnScrollEdge
+    >
+      {tabs.map(({ name, label, isHidden }) => (
+        // Lists pad themselves by the safe area, which on iOS includes the tab bar.
+        <NativeTabs.Trigger
+          key={name}
+          name={name}
+          hidden={isHidden}
+          disableAutomaticContentInsets={Platform.OS === "ios"}
+        >
+          <NativeTabs.Trigger.Label>{label}</NativeTabs.Trigger.Label>
+          <NativeTabs.Trigger.Icon {...tabIcons[name]} />
+        </NativeTabs.Trigger>
+      ))}
+    </NativeTabs>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ComponentProps } from "react";
+import { TextInput } from "react-native";
+
+import { textVariants } from "@/constants/text-variants";
+import { useColorTokens } from "@/hooks/use-color-tokens";
+
+export type AppTextInputProps = ComponentProps<typeof TextInput>;
+
+/** A TextInput in the app's font and colors, without a frame. */
+export function AppTextInput({ style, ...props }: AppTextInputProps) {
+  const colors = useColorTokens();
+  return (
+    <TextInput
+      placeholderTextColor={colors.mutedForeground}
+      cursorColor={colors.brand}
+      style={[textVariants.input, { color: colors.foreground }, style]}
+      {...props}
+    />
+  );
+}

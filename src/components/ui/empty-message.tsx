@@ -1,0 +1,45 @@
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Button, type ButtonAction } from "@/components/ui/button";
+import type { IconName } from "@/components/ui/icon";
+import { IconCircle } from "@/components/ui/icon-circle";
+import { VStack } from "@/components/ui/stack";
+import type { Tone } from "@/constants/colors";
+import { spacingScale } from "@/constants/layout";
+
+interface EmptyMessageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  action?: ButtonAction;
+  secondaryAction?: ButtonAction;
+}
+
+export function EmptyMessage({ icon, title, message, tone, action, secondaryAction }: EmptyMessageProps) {
+  return (
+    <VStack gap="lg" align="center" justify="center" style={styles.container}>
+      <IconCircle icon={icon} size={96} tone={tone} />
+      <VStack gap="sm" style={styles.text}>
+        <AppText role="heading" variant="sectionTitle" align="center">
+          {title}
+        </AppText>
+        <AppText color="mutedForeground" align="center">
+          {message}
+        </AppText>
+      </VStack>
+      <VStack gap="sm" style={styles.actions}>
+        {action && <Button {...action} style={styles.button} />}
+        {secondaryAction && <Button {...secondaryAction} variant="secondary" style={styles.button} />}
+      </VStack>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.xxl },
+  text: { maxWidth: 330 },
+  actions: { minWidth: 128 },
+  button: { paddingHorizontal: spacingScale.xl },
+});

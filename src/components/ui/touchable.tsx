@@ -1,0 +1,14 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+
+export interface TouchableProps extends Omit<PressableProps, "style"> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a Pressable with a role and a pressed state. */
+export function Touchable({ role = "button", style, ...props }: TouchableProps) {
+  return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,5 @@
+import type { Tier } from "@/api/schema";
+
+export interface Billing {
+  currentTier: () => Promise<Tier>;
+}

@@ -1,0 +1,45 @@
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import type { Account, SignInResult } from "@/api/schema";
+import type { TokenStore } from "@/services/types";
+import { deviceStorage } from "@/state/storage";
+
+interface AuthState {
+  token: string | null;
+  account: Account | null;
+}
+
+const SIGNED_OUT_STATE: AuthState = { token: null, account: null };
+
+export const useAuthStore = create<AuthState>()(
+  persist(() => SIGNED_OUT_STATE, {
+    name: "account",
+    version: 1,
+    storage: createJSONStorage(() => deviceStorage),
+    // The token is persisted by the TokenStore.
+    partialize: ({ account }) => ({ account }),
+  }),
+);
+
+/** Signs the stored user in. The iOS keychain outlives an uninstall, so a token without an account is ignored. */
+export function restoreAuthSession(tokenStore: TokenStore): void {
+  const token = tokenStore.getToken();
+  useAuthStore.setState(({ account }) => (token && account ? { token, account } : SIGNED_OUT_STATE));
+}
+
+export function startAuthSession(tokenStore: TokenStore, { token, user }: SignInResult): void {
+  tokenStore.setToken(token);
+  useAuthStore.setState({ token, account: user });
+}
+
+/** Leaves the user's queue and drafts on the device; `deleteUserState` removes them. */
+export function endAuthSession(tokenStore: TokenStore): void {
+  void tokenStore.deleteToken();
+  useAuthStore.setState(SIGNED_OUT_STATE);
+}
+
+/** Stores a newer copy of the account. A response that arrives after its user signed out is ignored. */
+export function updateAccount(account: Account): void {
+  useAuthStore.setState((state) => (state.account?.id === account.id ? { account } : state));
+}

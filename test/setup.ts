@@ -1,0 +1,29 @@
+import { notifyManager } from "@tanstack/react-query";
+
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+// Under Jest, MMKV keeps its values in memory and never calls Nitro.
+jest.mock("react-native-nitro-modules", () => ({}));
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [
+    {
+      languageTag: "en-US",
+      regionCode: "US",
+      currencyCode: "USD",
+      decimalSeparator: ".",
+      digitGroupingSeparator: ",",
+      measurementSystem: "metric",
+      temperatureUnit: "celsius",
+    },
+  ],
+  getCalendars: () => [{ timeZone: "America/Los_Angeles" }],
+}));
+
+// A query's result then renders inside the `act` that caused it.
+notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
