@@ -165,6 +165,28 @@ def upgrade() -> None:
     op.create_index(op.f("ix_pairing_male_id"), "pairing", ["male_id"], unique=False)
     op.create_index(op.f("ix_pairing_owner_id_revision"), "pairing", ["owner_id", "revision"], unique=False)
     op.create_table(
+        "saved_search",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("filters", sa.JSON(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("species_key", sa.String(length=80, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("first_query_word", sa.String(length=80, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("morph_keys", sa.Text(collation="utf8mb4_bin"), nullable=True),
+        sa.Column("sexes", sa.String(length=80, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("min_age_months", sa.Integer(), nullable=True),
+        sa.Column("max_age_months", sa.Integer(), nullable=True),
+        sa.Column("currency", sa.String(length=3, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("min_price", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.Column("max_price", sa.Numeric(precision=15, scale=3), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_saved_search_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_saved_search_user_id"), "saved_search", ["user_id"], unique=False)
+    op.create_table(
         "upload",
         sa.Column("key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
@@ -206,3 +228,113 @@ def upgrade() -> None:
         ["breeder_id", "status", "hidden", "id"],
         unique=False,
     )
+    op.create_table(
+        "listing_alert",
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_listing_alert_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_listing_alert_is_pending"), "listing_alert", ["is_pending"], unique=False)
+    op.create_table(
+        "search_listing",
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("breeder_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("species_key", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("sex", sa.String(length=24, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("hatch_date", sa.Date(), nullable=True),
+        sa.Column("currency", sa.String(length=3, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("price", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["breeder_id"], ["user.id"], name=op.f("fk_search_listing_breeder_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_search_listing_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        "ix_search_listing_age",
+        "search_listing",
+        ["hatch_date", "listing_id", "species_key", "sex", "currency", "price"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_search_listing_breeder_id"), "search_listing", ["breeder_id"], unique=False)
+    op.create_index(
+        "ix_search_listing_price",
+        "search_listing",
+        ["currency", "price", "listing_id", "species_key", "sex", "hatch_date"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_search_listing_species",
+        "search_listing",
+        ["species_key", "listing_id", "sex", "hatch_date", "currency", "price"],
+        unique=False,
+    )
+    op.create_table(
+        "search_morph",
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("morph_key", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("name", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("is_het", sa.Boolean(), nullable=False),
+        sa.Column("species_key", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("sex", sa.String(length=24, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("hatch_date", sa.Date(), nullable=True),
+        sa.Column("currency", sa.String(length=3, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("price", sa.Numeric(precision=15, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_search_morph_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("listing_id", "morph_key"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        "ix_search_morph_age",
+        "search_morph",
+        ["morph_key", "hatch_date", "listing_id", "species_key", "sex", "currency", "price", "is_het"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_search_morph_newest",
+        "search_morph",
+        ["morph_key", "listing_id", "species_key", "sex", "hatch_date", "currency", "price", "is_het"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_search_morph_price",
+        "search_morph",
+        ["morph_key", "currency", "price", "listing_id", "species_key", "sex", "hatch_date", "is_het"],
+        unique=False,
+    )
+    op.create_table(
+        "search_name",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("suffix", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("morph", "species", "shop", name="namekind", native_enum=False, length=24), nullable=False
+        ),
+        sa.Column("key", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("name", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("breeder_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["breeder_id"], ["user.id"], name=op.f("fk_search_name_breeder_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_search_name_listing_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_search_name_breeder_id"), "search_name", ["breeder_id"], unique=False)
+    op.create_index(op.f("ix_search_name_listing_id"), "search_name", ["listing_id"], unique=False)
+    op.create_index(op.f("ix_search_name_suffix_kind_key"), "search_name", ["suffix", "kind", "key"], unique=False)
