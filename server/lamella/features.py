@@ -6,6 +6,7 @@ from lamella.blocks.router import router as blocks_router
 from lamella.breeders.router import router as breeders_router
 from lamella.breeding.router import router as breeding_router
 from lamella.catalog.router import router as catalog_router
+from lamella.chat.jobs import JOBS as CHAT_JOBS
 from lamella.chat.router import router as chat_router
 from lamella.cities.router import router as cities_router
 from lamella.editor.router import router as editor_router
@@ -49,4 +50,4 @@ ROUTERS = [
     editor_router,
 ]
 
-JOBS = [*ACCOUNTS_JOBS, *NOTIFICATIONS_JOBS, *POSTS_JOBS, *SEARCH_JOBS]
+JOBS = [*ACCOUNTS_JOBS, *CHAT_JOBS, *NOTIFICATIONS_JOBS, *POSTS_JOBS, *SEARCH_JOBS]

@@ -26,6 +26,8 @@ class Realtime:
             # The handshake authenticates by token, not by cookie, so its origin grants nothing.
             cors_allowed_origins=[],
             max_http_buffer_size=MAX_EVENT_BYTES,
+            # The events of one socket are handled one at a time, which keeps its messages in order.
+            async_handlers=False,
         )
         # None in a process that serves no sockets, such as an operator command.
         self.event_loop: asyncio.AbstractEventLoop | None = None
@@ -39,3 +41,7 @@ class Realtime:
         """Send `event` to every socket of `user_id`, in any process."""
         data = payload.model_dump(mode="json")
         self.schedule_coroutine(lambda: self.server.emit(event, data, room=get_user_room(user_id)))
+
+    def close_socket(self, socket_id: str) -> None:
+        """Disconnect the socket `socket_id`, in whichever process holds it."""
+        self.schedule_coroutine(lambda: self.server.disconnect(socket_id))

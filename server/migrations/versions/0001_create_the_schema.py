@@ -98,6 +98,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_auth_session_expires_at"), "auth_session", ["expires_at"], unique=False)
     op.create_index(op.f("ix_auth_session_user_id"), "auth_session", ["user_id"], unique=False)
     op.create_table(
+        "block",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("blocker_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("blocked_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["user.id"], name=op.f("fk_block_blocked_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["blocker_id"], ["user.id"], name=op.f("fk_block_blocker_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("blocker_id", "blocked_id", name=op.f("uq_block_blocker_id_blocked_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_block_blocked_id"), "block", ["blocked_id"], unique=False)
+    op.create_index(op.f("ix_block_blocker_id_id"), "block", ["blocker_id", "id"], unique=False)
+    op.create_table(
         "clutch",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
@@ -144,6 +159,44 @@ def upgrade() -> None:
     op.create_index(op.f("ix_egg_owner_id_revision"), "egg", ["owner_id", "revision"], unique=False)
     op.create_index(op.f("ix_egg_status_expected_hatch"), "egg", ["status", "expected_hatch"], unique=False)
     op.create_table(
+        "notification",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "chat",
+                "review",
+                "lounge_comment",
+                "egg_reminder",
+                "daily_story",
+                "saved_search",
+                name="notificationkind",
+                native_enum=False,
+                length=24,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("subject_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("parent_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("text", sa.String(length=200), nullable=False),
+        sa.Column("photo", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("egg_reminder", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["user.id"], name=op.f("fk_notification_actor_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_notification_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_notification_parent_id_user_id"), "notification", ["parent_id", "user_id"], unique=False)
+    op.create_index(op.f("ix_notification_subject_id"), "notification", ["subject_id"], unique=False)
+    op.create_index(op.f("ix_notification_user_id_id"), "notification", ["user_id", "id"], unique=False)
+    op.create_index(op.f("ix_notification_user_id_is_read"), "notification", ["user_id", "is_read"], unique=False)
+    op.create_table(
         "pairing",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
@@ -187,6 +240,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_saved_search_user_id"), "saved_search", ["user_id"], unique=False)
     op.create_table(
+        "sent_egg_reminder",
+        sa.Column("clutch_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("expected_hatch", sa.Date(), nullable=False),
+        sa.Column("lead_days", sa.Integer(), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["user.id"], name=op.f("fk_sent_egg_reminder_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("clutch_id", "expected_hatch", "lead_days"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_sent_egg_reminder_owner_id"), "sent_egg_reminder", ["owner_id"], unique=False)
+    op.create_table(
         "upload",
         sa.Column("key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
         sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
@@ -228,6 +295,68 @@ def upgrade() -> None:
         ["breeder_id", "status", "hidden", "id"],
         unique=False,
     )
+    op.create_table(
+        "notification_prefs",
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("chat", sa.Boolean(), nullable=False),
+        sa.Column("reviews", sa.Boolean(), nullable=False),
+        sa.Column("lounge", sa.Boolean(), nullable=False),
+        sa.Column("eggs", sa.Boolean(), nullable=False),
+        sa.Column("daily", sa.Boolean(), nullable=False),
+        sa.Column("push_token", sa.String(length=512, collation="utf8mb4_bin"), nullable=True),
+        sa.Column("push_auth_session_id", database.BinaryUuid(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["push_auth_session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_notification_prefs_push_auth_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_notification_prefs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+        sa.UniqueConstraint("push_token", name=op.f("uq_notification_prefs_push_token")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_notification_prefs_push_auth_session_id"), "notification_prefs", ["push_auth_session_id"], unique=False
+    )
+    op.create_table(
+        "socket_connection",
+        sa.Column("socket_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("auth_session_id", database.BinaryUuid(length=16), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_session.id"],
+            name=op.f("fk_socket_connection_auth_session_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_socket_connection_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("socket_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_socket_connection_auth_session_id"), "socket_connection", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_socket_connection_user_id"), "socket_connection", ["user_id"], unique=False)
+    op.create_table(
+        "conversation",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_conversation_listing_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_conversation_listing_id"), "conversation", ["listing_id"], unique=False)
     op.create_table(
         "listing_alert",
         sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
@@ -338,3 +467,70 @@ def upgrade() -> None:
     op.create_index(op.f("ix_search_name_breeder_id"), "search_name", ["breeder_id"], unique=False)
     op.create_index(op.f("ix_search_name_listing_id"), "search_name", ["listing_id"], unique=False)
     op.create_index(op.f("ix_search_name_suffix_kind_key"), "search_name", ["suffix", "kind", "key"], unique=False)
+    op.create_table(
+        "message",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("conversation_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("recipient_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("photo", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("read_at", database.UtcDateTime(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversation.id"], name=op.f("fk_message_conversation_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_message_listing_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["user.id"], name=op.f("fk_message_sender_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_message_conversation_id_sequence")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_message_listing_id"), "message", ["listing_id"], unique=False)
+    op.create_index(
+        op.f("ix_message_sender_id_recipient_id_read_at"),
+        "message",
+        ["sender_id", "recipient_id", "read_at"],
+        unique=False,
+    )
+    op.create_table(
+        "conversation_member",
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("peer_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("last_message_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("last_message_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["last_message_id"],
+            ["message.id"],
+            name=op.f("fk_conversation_member_last_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_conversation_member_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "peer_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        op.f("ix_conversation_member_last_message_id"), "conversation_member", ["last_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_conversation_member_user_id_last_message_at_peer_id"),
+        "conversation_member",
+        ["user_id", "last_message_at", "peer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conversation_member_user_id_unread_count"),
+        "conversation_member",
+        ["user_id", "unread_count"],
+        unique=False,
+    )

@@ -1,0 +1,5 @@
+from lamella.core.schemas import ApiModel
+
+
+class BlockStatus(ApiModel):
+    is_blocked: bool

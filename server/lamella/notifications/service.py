@@ -1,0 +1,103 @@
+"""Creates and removes notifications on behalf of the other features."""
+
+from collections.abc import Sequence
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import delete, exists, func, select, true
+from sqlalchemy.orm import Session
+
+from lamella.accounts.models import User
+from lamella.blocks.models import Block
+from lamella.core.runtime import Transaction
+from lamella.media.models import StoredPhoto
+from lamella.notifications.entries import build_inbox_entry
+from lamella.notifications.models import MAX_EXCERPT_LENGTH, Notification, NotificationKind, NotificationPrefs
+from lamella.notifications.schemas import EggReminderDetails
+
+RECIPIENT_BATCH_SIZE = 1_000
+
+_TOGGLES_BY_KIND = {
+    NotificationKind.CHAT: NotificationPrefs.chat,
+    NotificationKind.REVIEW: NotificationPrefs.reviews,
+    NotificationKind.LOUNGE_COMMENT: NotificationPrefs.lounge,
+    NotificationKind.EGG_REMINDER: NotificationPrefs.eggs,
+    NotificationKind.DAILY_STORY: NotificationPrefs.daily,
+    # Each saved search has a toggle of its own.
+    NotificationKind.SAVED_SEARCH: true(),
+}
+
+
+def notify_users(
+    transaction: Transaction,
+    *,
+    user_ids: Sequence[UUID],
+    kind: NotificationKind,
+    subject_id: UUID,
+    text: str,
+    parent_id: UUID | None = None,
+    actor: User | None = None,
+    photo: StoredPhoto | None = None,
+    egg_reminder: EggReminderDetails | None = None,
+) -> None:
+    """Add an inbox entry for each of `user_ids` whose toggle for `kind` is on, and push it after the commit.
+
+    `subject_id` is the message, review, comment, clutch, story or listing. `parent_id` is the post of a comment or
+    the conversation of a message. `actor`, and users who blocked `actor`, are skipped. `text` is cut to an excerpt.
+    """
+    if actor is not None and actor.hidden:
+        return
+    content = {
+        "kind": kind,
+        "actor_id": actor and actor.id,
+        "subject_id": subject_id,
+        "parent_id": parent_id,
+        "text": _create_excerpt(text),
+        "photo": photo,
+        "egg_reminder": egg_reminder and egg_reminder.model_dump(mode="json"),
+        "created_at": transaction.now,
+    }
+    for start_index in range(0, len(user_ids), RECIPIENT_BATCH_SIZE):
+        batch_ids = user_ids[start_index : start_index + RECIPIENT_BATCH_SIZE]
+        push_tokens = _load_recipient_push_tokens(transaction.session, user_ids=batch_ids, kind=kind, actor=actor)
+        notifications = [Notification(user_id=user_id, **content) for user_id in push_tokens]
+        transaction.session.add_all(notifications)
+        transaction.session.flush()
+        for notification in notifications:
+            _push_after_commit(transaction, notification, actor=actor, push_token=push_tokens[notification.user_id])
+
+
+def delete_notifications(session: Session, *, subject_id: UUID) -> None:
+    """Remove the inbox entries of a hidden or deleted item. For a post, that includes those of its comments."""
+    session.execute(delete(Notification).where(Notification.subject_id == subject_id))
+    session.execute(delete(Notification).where(Notification.parent_id == subject_id))
+
+
+def _load_recipient_push_tokens(
+    session: Session, *, user_ids: Sequence[UUID], kind: NotificationKind, actor: User | None
+) -> dict[UUID, str | None]:
+    statement = (
+        select(User.id, NotificationPrefs.push_token)
+        .outerjoin(NotificationPrefs, NotificationPrefs.user_id == User.id)
+        .where(User.id.in_(user_ids), func.coalesce(_TOGGLES_BY_KIND[kind], true()))
+    )
+    if actor is not None:
+        has_blocked_actor = exists().where(Block.blocker_id == User.id, Block.blocked_id == actor.id)
+        statement = statement.where(User.id != actor.id, ~has_blocked_actor)
+    return {row.id: row.push_token for row in session.execute(statement)}
+
+
+def _push_after_commit(
+    transaction: Transaction, notification: Notification, *, actor: User | None, push_token: str | None
+) -> None:
+    entry = build_inbox_entry(notification, actor=actor, public_url=transaction.public_url)
+    send_push = transaction.runtime.services.push_sender.send_push
+    realtime = transaction.runtime.realtime
+    transaction.call_after_commit(
+        partial(send_push, realtime, user_id=notification.user_id, push_token=push_token, payload=entry)
+    )
+
+
+def _create_excerpt(text: str) -> str:
+    line = " ".join(text.split())
+    return line if len(line) <= MAX_EXCERPT_LENGTH else f"{line[: MAX_EXCERPT_LENGTH - 1]}…"
