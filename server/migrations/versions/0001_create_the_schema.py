@@ -159,6 +159,42 @@ def upgrade() -> None:
     op.create_index(op.f("ix_egg_owner_id_revision"), "egg", ["owner_id", "revision"], unique=False)
     op.create_index(op.f("ix_egg_status_expected_hatch"), "egg", ["status", "expected_hatch"], unique=False)
     op.create_table(
+        "moderation_case",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "review",
+                "listing",
+                "message",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                length=24,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "hidden", "dismissed", name="casestatus", native_enum=False, length=24),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["user.id"], name=op.f("fk_moderation_case_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("target_type", "target_id", name=op.f("uq_moderation_case_target_type_target_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_moderation_case_owner_id"), "moderation_case", ["owner_id"], unique=False)
+    op.create_index("ix_moderation_case_queue", "moderation_case", ["status", "status_changed_at", "id"], unique=False)
+    op.create_table(
         "notification",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
@@ -218,6 +254,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_pairing_male_id"), "pairing", ["male_id"], unique=False)
     op.create_index(op.f("ix_pairing_owner_id_revision"), "pairing", ["owner_id", "revision"], unique=False)
     op.create_table(
+        "post",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("author_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("lounge", "story", "column", name="postkind", native_enum=False, length=24), nullable=False
+        ),
+        sa.Column("body", mysql.MEDIUMTEXT(), nullable=False),
+        sa.Column("photos", sa.JSON(), nullable=False),
+        sa.Column("published_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.String(length=120), nullable=False),
+        sa.Column("summary", sa.String(length=240), nullable=False),
+        sa.Column("reading_minutes", sa.Integer(), nullable=False),
+        sa.Column("featured_breeder_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("is_draft", sa.Boolean(), nullable=False),
+        sa.Column("was_ever_published", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_post_author_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["featured_breeder_id"], ["user.id"], name=op.f("fk_post_featured_breeder_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_post_author_id"), "post", ["author_id"], unique=False)
+    op.create_index(op.f("ix_post_featured_breeder_id"), "post", ["featured_breeder_id"], unique=False)
+    op.create_index("ix_post_feed", "post", ["kind", "is_draft", "published_at", "id"], unique=False)
+    op.create_table(
         "saved_search",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
@@ -267,6 +331,24 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_upload_owner_id"), "upload", ["owner_id"], unique=False)
+    op.create_table(
+        "comment",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("post_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("author_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_comment_author_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["post_id"], ["post.id"], name=op.f("fk_comment_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_comment_author_id"), "comment", ["author_id"], unique=False)
+    op.create_index(
+        "ix_comment_thread", "comment", ["post_id", "hidden", "created_at", "id", "author_id"], unique=False
+    )
     op.create_table(
         "listing",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
@@ -323,6 +405,48 @@ def upgrade() -> None:
         op.f("ix_notification_prefs_push_auth_session_id"), "notification_prefs", ["push_auth_session_id"], unique=False
     )
     op.create_table(
+        "post_like",
+        sa.Column("post_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["post.id"], name=op.f("fk_post_like_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_post_like_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "user_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_post_like_user_id"), "post_like", ["user_id"], unique=False)
+    op.create_table(
+        "report",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("case_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("reporter_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "animal_welfare",
+                "harassment",
+                "misleading",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=24,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_case.id"], name=op.f("fk_report_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["user.id"], name=op.f("fk_report_reporter_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
+    op.create_table(
         "socket_connection",
         sa.Column("socket_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=True),
@@ -344,6 +468,15 @@ def upgrade() -> None:
         op.f("ix_socket_connection_auth_session_id"), "socket_connection", ["auth_session_id"], unique=False
     )
     op.create_index(op.f("ix_socket_connection_user_id"), "socket_connection", ["user_id"], unique=False)
+    op.create_table(
+        "story_broadcast",
+        sa.Column("post_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("last_user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["post.id"], name=op.f("fk_story_broadcast_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
     op.create_table(
         "conversation",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
