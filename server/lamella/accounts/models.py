@@ -11,6 +11,7 @@ from lamella.media.models import StoredPhoto
 from lamella.membership.tiers import Tier
 
 MAX_EMAIL_LENGTH = 254
+MAX_CITY_LENGTH = 200
 
 
 class User(Base):
@@ -28,7 +29,7 @@ class User(Base):
     # Empty until profile setup is complete.
     display_name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH), default="")
     avatar: Mapped[StoredPhoto | None] = mapped_column(JSON(none_as_null=True))
-    city: Mapped[str | None] = mapped_column(String(200))
+    city: Mapped[str | None] = mapped_column(String(MAX_CITY_LENGTH))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     time_zone: Mapped[str] = mapped_column(String(64), default="UTC")

@@ -17,9 +17,11 @@ COORDINATE_DECIMALS = 2
 def build_account(transaction: Transaction, *, user: User) -> Account:
     tier = user.get_tier(transaction.now)
     avatar = build_optional_photo(user.avatar, public_url=transaction.public_url)
+    cover = build_optional_photo(user.cover, public_url=transaction.public_url)
     return Account(
         id=user.id,
         email=user.email,
+        has_password=user.password_hash is not None,
         display_name=user.display_name,
         avatar=avatar,
         avatar_url=avatar.url if avatar else None,
@@ -27,6 +29,13 @@ def build_account(transaction: Transaction, *, user: User) -> Account:
         is_editor=user.is_editor,
         slug=user.slug,
         shop_name=user.shop_name,
+        cover=cover,
+        cover_url=cover.url if cover else None,
+        story=user.story,
+        offers_pickup=user.offers_pickup,
+        offers_shipping=user.offers_shipping,
+        policy=user.policy,
+        links=user.links,
         city=user.city,
         lat=user.lat,
         lng=user.lng,
@@ -43,6 +52,10 @@ def update_profile(session: Session, *, user: User, values: AccountUpdate) -> No
     for name, value in values.model_dump(by_alias=False, exclude_unset=True).items():
         if name == "avatar_url":
             user.avatar = resolve_optional_photo_url(session, owner_id=user.id, photo_url=value)
+        elif name == "cover_url":
+            user.cover = resolve_optional_photo_url(session, owner_id=user.id, photo_url=value)
+        elif name in {"story", "policy"}:
+            setattr(user, name, value or None)
         elif name in {"lat", "lng"} and value is not None:
             setattr(user, name, round(value, COORDINATE_DECIMALS))
         else:
