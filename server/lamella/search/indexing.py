@@ -3,8 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
@@ -77,11 +76,12 @@ def _rewrite_listing_rows(session: Session, *, listings: Sequence[Listing]) -> N
         session.execute(delete(model).where(model.listing_id.in_(listing_ids)))
         if rows := [row for document in documents for row in build_rows(document)]:
             session.execute(insert(model), rows)
-    if documents:
-        _enqueue_alerts(session, documents=documents)
+    _enqueue_alerts(session, listing_ids={document.listing_id for document in documents})
 
 
-def _enqueue_alerts(session: Session, *, documents: Sequence[ListingDocument]) -> None:
-    """Queue each of `documents` for the alert job, unless it was queued before."""
-    statement = insert(ListingAlert).values([{"listing_id": document.listing_id} for document in documents])
-    session.execute(statement.on_duplicate_key_update(is_pending=ListingAlert.is_pending))
+def _enqueue_alerts(session: Session, *, listing_ids: set[UUID]) -> None:
+    """Queue each of `listing_ids` for the alert job, unless it was queued before."""
+    # A plain read instead of an upsert, which would wait for the job's lock on an existing row.
+    queued_ids = session.scalars(select(ListingAlert.listing_id).where(ListingAlert.listing_id.in_(listing_ids)))
+    session.add_all([ListingAlert(listing_id=listing_id) for listing_id in listing_ids.difference(queued_ids)])
+    session.flush()

@@ -1,4 +1,4 @@
 from lamella.core.jobs import Job
-from lamella.search import models as models
+from lamella.search.alerts import send_listing_alerts
 
-JOBS: list[Job] = []
+JOBS = [Job(send_listing_alerts, interval_seconds=2)]

@@ -1,0 +1,101 @@
+"""Notifies the users whose saved searches match a new listing."""
+
+import json
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import replace
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import select
+
+from lamella.accounts.models import User
+from lamella.breeding.models import Animal
+from lamella.catalog.service import SPECIES_BY_ID
+from lamella.core.runtime import Runtime, Transaction
+from lamella.listings.models import Listing
+from lamella.notifications.models import NotificationKind
+from lamella.notifications.service import notify_users
+from lamella.search.age import get_local_date
+from lamella.search.alert_candidates import select_candidates
+from lamella.search.criteria import build_criteria
+from lamella.search.index_rows import ListingDocument
+from lamella.search.index_scans import select_matching_ids
+from lamella.search.indexing import load_visible_documents
+from lamella.search.models import ListingAlert
+from lamella.search.schemas import ListingFilters
+
+LISTING_BATCH_SIZE = 10
+
+_PENDING_ALERTS = (
+    select(ListingAlert)
+    .filter_by(is_pending=True)
+    .order_by(ListingAlert.listing_id)
+    .limit(LISTING_BATCH_SIZE)
+    .with_for_update(skip_locked=True)
+)
+
+
+def send_listing_alerts(runtime: Runtime) -> None:
+    """Process the queued listings, in one transaction for each batch."""
+    while True:
+        with runtime.open_transaction() as transaction:
+            alerts = transaction.session.scalars(_PENDING_ALERTS).all()
+            if not alerts:
+                return
+            documents = load_visible_documents(transaction.session, listing_ids=[alert.listing_id for alert in alerts])
+            for listing_id, user_ids in sorted(_find_recipients(transaction, documents=documents).items()):
+                _notify_recipients(transaction, listing_id=listing_id, user_ids=sorted(user_ids))
+            for alert in alerts:
+                alert.is_pending = False
+
+
+def _find_recipients(transaction: Transaction, *, documents: Sequence[ListingDocument]) -> dict[UUID, set[UUID]]:
+    """Map the id of each of `documents` to the users who have a saved search that matches it."""
+    listing_ids = [document.listing_id for document in documents]
+    # Many users save the same filters, and one statement checks those against the whole batch.
+    matching_ids_by_search: dict[tuple[str, date], set[UUID]] = {}
+    recipients = defaultdict(set)
+    for document in documents:
+        candidates = transaction.session.execute(select_candidates(document, utc_date=transaction.now.date()))
+        for user_id, time_zone, filters in candidates.all():
+            local_date = get_local_date(transaction.now, time_zone=time_zone)
+            search_key = (json.dumps(filters), local_date)
+            if search_key not in matching_ids_by_search:
+                matching_ids_by_search[search_key] = _filter_listing_ids(
+                    transaction, listing_ids, filters=ListingFilters.model_validate(filters), reference_date=local_date
+                )
+            if document.listing_id in matching_ids_by_search[search_key]:
+                recipients[document.listing_id].add(user_id)
+    return recipients
+
+
+def _filter_listing_ids(
+    transaction: Transaction, listing_ids: list[UUID], *, filters: ListingFilters, reference_date: date
+) -> set[UUID]:
+    criteria = build_criteria(transaction.session, filters=filters, reference_date=reference_date)
+    matching_ids = select_matching_ids(replace(criteria, listing_ids=listing_ids), limit=len(listing_ids))
+    return set(transaction.session.scalars(select(matching_ids)))
+
+
+def _notify_recipients(transaction: Transaction, *, listing_id: UUID, user_ids: list[UUID]) -> None:
+    statement = (
+        select(Animal, User).join(Listing, Listing.animal_id == Animal.id).join(User, User.id == Animal.owner_id)
+    )
+    animal, breeder = transaction.session.execute(statement.where(Listing.id == listing_id)).one()
+    notify_users(
+        transaction,
+        user_ids=user_ids,
+        kind=NotificationKind.SAVED_SEARCH,
+        subject_id=listing_id,
+        text=_describe_animal(animal),
+        actor=breeder,
+        photo=next(iter(animal.photos), None),
+    )
+
+
+def _describe_animal(animal: Animal) -> str:
+    """Return the morphs and the species of `animal`: `Lilly White het Axanthic · Crested gecko`."""
+    species = SPECIES_BY_ID.get(animal.species)
+    species_name = species.name if species else animal.species
+    return f"{' '.join(animal.morphs)} · {species_name}" if animal.morphs else species_name

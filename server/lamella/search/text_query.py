@@ -1,0 +1,74 @@
+"""Turns typed text into requirements: `crested lily white` needs that species and that morph."""
+
+from dataclasses import dataclass, field
+from uuid import UUID
+
+from sqlalchemy import or_, select
+from sqlalchemy.orm import Session
+
+from lamella.breeding.models import Sex
+from lamella.search.catalog_names import find_catalog_names
+from lamella.search.keys import build_key
+from lamella.search.models import NameKind, SearchName
+
+MAX_PHRASE_COUNT = 8
+HET_WORD = "het"
+# On their own, these words rule out no listing.
+IGNORED_WORDS = frozenset({"gecko", "geckos", "reptile", "reptiles", HET_WORD})
+
+
+@dataclass
+class Requirement:
+    """Alternatives, of which a listing must have at least one. Without any, no listing matches."""
+
+    morph_keys: set[str] = field(default_factory=set)
+    species_keys: set[str] = field(default_factory=set)
+    breeder_ids: set[UUID] = field(default_factory=set)
+    sexes: set[str] = field(default_factory=set)
+
+    def add_alternative(self, kind: NameKind, key: str) -> None:
+        match kind:
+            case NameKind.MORPH:
+                self.morph_keys.add(key)
+            case NameKind.SPECIES:
+                self.species_keys.add(key)
+            case NameKind.SHOP:
+                self.breeder_ids.add(UUID(key))
+
+
+def mentions_hets(query: str) -> bool:
+    return HET_WORD in build_key(query).split()
+
+
+def split_phrases(query: str) -> list[str]:
+    """Split `query` into words, except that the words of one catalogue name stay together."""
+    phrases: list[str] = []
+    for word in build_key(query).split():
+        if phrases and find_catalog_names(f"{phrases[-1]} {word}"):
+            phrases[-1] += f" {word}"
+        else:
+            phrases.append(word)
+    return [phrase for phrase in dict.fromkeys(phrases) if phrase not in IGNORED_WORDS][:MAX_PHRASE_COUNT]
+
+
+def resolve_query(session: Session, *, query: str) -> list[Requirement]:
+    """Return one requirement for each phrase of `query`, in at most one statement."""
+    requirements = {phrase: _resolve_in_catalog(phrase) for phrase in split_phrases(query)}
+    if not requirements:
+        return []
+    # A phrase has no punctuation, so it contains no LIKE wildcard.
+    has_phrase = or_(*(SearchName.suffix.like(f"{phrase}%") for phrase in requirements))
+    statement = select(SearchName.suffix, SearchName.kind, SearchName.key).where(has_phrase).distinct()
+    for suffix, kind, key in session.execute(statement):
+        for phrase, requirement in requirements.items():
+            if suffix.startswith(phrase):
+                requirement.add_alternative(kind, key)
+    return list(requirements.values())
+
+
+def _resolve_in_catalog(phrase: str) -> Requirement:
+    requirement = Requirement(sexes={sex.value for sex in Sex if sex == phrase})
+    # Whole words win: `red` finds Red Base, and not Reduced Pattern.
+    for entry in find_catalog_names(f"{phrase} ") or find_catalog_names(phrase):
+        requirement.add_alternative(entry.kind, entry.key)
+    return requirement
