@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -69,6 +69,10 @@ class Animal(BreedingRecord):
     photos: Mapped[list[StoredPhoto]] = mapped_column(JSON, default=list)
     notes: Mapped[str] = mapped_column(Text, default="")
 
+    @property
+    def parent_ids(self) -> list[UUID]:
+        return [parent_id for parent_id in (self.sire_id, self.dam_id) if parent_id is not None]
+
 
 class Pairing(BreedingRecord):
     __tablename__ = "pairing"
@@ -90,6 +94,10 @@ class Clutch(BreedingRecord):
     egg_count: Mapped[int]
     incubation_temp_c: Mapped[float | None]
     incubation_days: Mapped[int]
+
+    @property
+    def expected_hatch(self) -> date:
+        return self.laid_on + timedelta(days=self.incubation_days)
 
 
 class Egg(BreedingRecord):
