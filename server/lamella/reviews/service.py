@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
 from sqlalchemy import select
 
@@ -56,9 +57,11 @@ def delete_review(transaction: Transaction, *, breeder: User, author: User) -> N
         session.flush()
 
 
-def set_review_hidden(transaction: Transaction, *, review: Review, hidden: bool) -> None:
-    with _change_visibility(transaction, review=review):
-        review.hidden = hidden
+def set_review_hidden(transaction: Transaction, *, review_id: UUID, hidden: bool) -> None:
+    review = transaction.session.get(Review, review_id)
+    if review is not None:
+        with _change_visibility(transaction, review=review):
+            review.hidden = hidden
 
 
 def apply_author_visibility(transaction: Transaction, *, author: User) -> None:

@@ -282,6 +282,39 @@ def upgrade() -> None:
     op.create_index(op.f("ix_post_featured_breeder_id"), "post", ["featured_breeder_id"], unique=False)
     op.create_index("ix_post_feed", "post", ["kind", "is_draft", "published_at", "id"], unique=False)
     op.create_table(
+        "rating_tally",
+        sa.Column("breeder_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("star_counts", sa.JSON(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["breeder_id"], ["user.id"], name=op.f("fk_rating_tally_breeder_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("breeder_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
+        "review",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("breeder_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("author_id", database.BinaryUuid(length=16), nullable=True),
+        sa.Column("stars", sa.SmallInteger(), nullable=False),
+        sa.Column("text", sa.String(length=1000), nullable=False),
+        sa.Column("hidden", sa.Boolean(), nullable=False),
+        sa.Column("is_author_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("edited_at", database.UtcDateTime(fsp=6), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["user.id"], name=op.f("fk_review_author_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(["breeder_id"], ["user.id"], name=op.f("fk_review_breeder_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("author_id", "breeder_id", name=op.f("uq_review_author_id_breeder_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(
+        "ix_review_by_stars", "review", ["breeder_id", "hidden", "is_author_hidden", "stars", "id"], unique=False
+    )
+    op.create_index("ix_review_newest", "review", ["breeder_id", "hidden", "is_author_hidden", "id"], unique=False)
+    op.create_table(
         "saved_search",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
@@ -317,6 +350,18 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_sent_egg_reminder_owner_id"), "sent_egg_reminder", ["owner_id"], unique=False)
+    op.create_table(
+        "slug_claim",
+        sa.Column("slug", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("base_slug", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_slug_claim_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("slug"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_slug_claim_base_slug"), "slug_claim", ["base_slug"], unique=False)
+    op.create_index(op.f("ix_slug_claim_user_id"), "slug_claim", ["user_id"], unique=False)
     op.create_table(
         "upload",
         sa.Column("key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
