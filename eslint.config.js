@@ -8,6 +8,8 @@ const getSourcePaths = (directories) => directories.map((directory) => `./src/${
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: getSourcePaths(layer),
   from: getSourcePaths(LAYERS.slice(0, index + 1).flat()),
+  // The generated API types are the vocabulary of every layer.
+  except: ["./schema.d.ts"],
 }));
 
 module.exports = defineConfig([

@@ -1,5 +1,6 @@
 import { notifyManager } from "@tanstack/react-query";
 
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("@react-native-community/datetimepicker", () => ({

@@ -12,7 +12,10 @@ const GATEWAY_STATUSES = [502, 504];
 export type ApiClient = Client<paths>;
 
 /** A client is bound to one `token`, so that work started by one user is never sent as the next. */
-export function createApiClient(services: Services, token: string | null): ApiClient {
+export function createApiClient(
+  services: Pick<Services, "apiUrl" | "sendRequest" | "tokenStore">,
+  token: string | null,
+): ApiClient {
   const statusMiddleware: Middleware = {
     // Must return nothing: openapi-fetch rejects a returned expo/fetch response, which does not extend Response.
     onResponse({ response }) {

@@ -9,6 +9,7 @@ export const queryKeyRoots = {
   inbreeding: ["inbreeding"],
   listings: ["listings"],
   membership: ["membership"],
+  moderation: ["moderation"],
   notifications: ["notifications"],
   posts: ["posts"],
   reviews: ["reviews"],

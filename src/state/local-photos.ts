@@ -30,7 +30,7 @@ export async function storeLocalPhoto(files: FileStore, userId: string, sourceUr
 }
 
 /** Deletes each local photo of `userId` whose path is in none of that user's drafts and queues. */
-export function deleteUnreferencedPhotos(files: FileStore, userId: string): void {
+export function deleteUnreferencedPhotos(files: Pick<FileStore, "listFilePaths" | "deleteFile">, userId: string): void {
   const storedText = listUserStorageKeys(userId).map(deviceStorage.getItem).join();
   for (const path of files.listFilePaths(getPhotoDirectory(userId))) {
     if (!storedText.includes(path)) files.deleteFile(path);
