@@ -23,6 +23,9 @@ from lamella.membership.service import set_tier_by_email
 from lamella.membership.tiers import Tier
 from lamella.workflows.database_setup import prepare_database
 
+# Keeps the import short, and includes the demo users' Portland.
+MIN_CITY_POPULATION = 600_000
+
 mailer = TerminalMailer()
 router = APIRouter(prefix="/testing")
 
@@ -58,7 +61,7 @@ def main(demo: bool = False) -> None:
     ):
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
         port = listener.getsockname()[1]
-        prepare_database(database_url)
+        prepare_database(database_url, min_city_population=MIN_CITY_POPULATION)
         settings = create_dev_settings(database_url=database_url, media_directory=Path(media_directory), port=port)
         if demo:
             seed_demo_data(settings)

@@ -12,6 +12,33 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "city",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.String(length=99), nullable=False),
+        sa.Column("region", sa.String(length=99), nullable=True),
+        sa.Column("country", sa.String(length=99), nullable=False),
+        sa.Column("qualifier_text", sa.String(length=255, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        info={"is_reference_data": True},
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_city_lat_lng"), "city", ["lat", "lng"], unique=False)
+    op.create_table(
+        "city_name",
+        sa.Column("search_name", sa.String(length=99, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("city_id", sa.Integer(), nullable=False),
+        sa.Column("initial", sa.String(length=1, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("search_name", "city_id"),
+        info={"is_reference_data": True},
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_city_name_initial_score"), "city_name", ["initial", "score"], unique=False)
+    op.create_table(
         "user",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
@@ -362,6 +389,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_slug_claim_base_slug"), "slug_claim", ["base_slug"], unique=False)
     op.create_index(op.f("ix_slug_claim_user_id"), "slug_claim", ["user_id"], unique=False)
+    op.create_table(
+        "subscription",
+        sa.Column("id", sa.String(length=255, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("expires_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_subscription_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_subscription_user_id"), "subscription", ["user_id"], unique=False)
     op.create_table(
         "upload",
         sa.Column("key", sa.String(length=32, collation="utf8mb4_bin"), nullable=False),
