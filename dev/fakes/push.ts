@@ -1,7 +1,47 @@
-import type { Push } from "@/services/push";
+import type { Push, PushContent, PushPermission } from "@/services/push";
 
-export type FakePush = Push;
+type PushListener = Parameters<Push["onReceive"]>[0];
+
+export interface FakePush extends Push {
+  permission: PushPermission;
+  /** The user's answer to the permission prompt. */
+  promptResult: PushPermission;
+  shownPushes: PushContent[];
+  /** `date` is an ISO timestamp. */
+  scheduledPushes: (PushContent & { eggId: string; date: string })[];
+  tapPush: (path: string) => void;
+}
 
 export function createFakePush(): FakePush {
-  return { register: async () => "fake-push-token" };
+  const listeners = new Set<PushListener>();
+  const push: FakePush = {
+    permission: "undetermined",
+    promptResult: "granted",
+    shownPushes: [],
+    scheduledPushes: [],
+    getPermission: async () => push.permission,
+    async requestPermission() {
+      if (push.permission === "undetermined") push.permission = push.promptResult;
+      return push.permission;
+    },
+    register: async () => "fake-push-token",
+    onReceive(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async show(content) {
+      push.shownPushes.push(content);
+    },
+    async schedule(eggId, date, content) {
+      push.scheduledPushes.push({ ...content, eggId, date: date.toISOString() });
+    },
+    async cancelScheduled() {
+      push.scheduledPushes = [];
+    },
+    async dismissShown() {
+      push.shownPushes = [];
+    },
+    tapPush: (path) => listeners.forEach((listener) => listener({ path, isTapped: true })),
+  };
+  return push;
 }

@@ -10,6 +10,8 @@ import socketio
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
+from lamella.chat.socket_documentation import socket_events
+from lamella.chat.socket_handlers import register_socket_handlers
 from lamella.core.body_limit import MAX_JSON_BYTES, MEGABYTE, BodyLimitMiddleware
 from lamella.core.error_handlers import register_error_handlers
 from lamella.core.errors import ErrorBody
@@ -59,6 +61,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         redoc_url=None,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+        webhooks=socket_events,
     )
     app.state.runtime = runtime
     register_error_handlers(app)
@@ -69,5 +72,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/media", ImmutableStaticFiles(directory=settings.media_directory, check_dir=False))
+    register_socket_handlers(runtime)
     app.mount("/socket.io", socketio.ASGIApp(runtime.realtime.server))
     return app

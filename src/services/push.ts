@@ -1,4 +1,28 @@
+export type PushPermission = "granted" | "undetermined" | "denied";
+
+export interface PushContent {
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  path: string;
+}
+
 export interface Push {
-  /** Resolves to the device's push token, or to null without one. */
+  getPermission: () => Promise<PushPermission>;
+  /** Shows the system's prompt, unless the user has already answered it. */
+  requestPermission: () => Promise<PushPermission>;
+  /** Resolves to the device's push token, or to null without one. It never prompts. */
   register: () => Promise<string | null>;
+  /**
+   * Calls `listener` for each notification that arrives in the foreground and for each tap, including the tap that
+   * launched the app. Returns the function that unsubscribes.
+   */
+  onReceive: (listener: (event: { path: string; isTapped: boolean }) => void) => () => void;
+  /** Alerts the user now, replacing an earlier notification with the same `path`. */
+  show: (content: PushContent) => Promise<void>;
+  /** Alerts the user at `date`, also when the app is closed or offline. */
+  schedule: (eggId: string, date: Date, content: PushContent) => Promise<void>;
+  cancelScheduled: () => Promise<void>;
+  /** Removes the delivered notifications from the system's list. */
+  dismissShown: () => Promise<void>;
 }

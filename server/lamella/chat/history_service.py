@@ -1,0 +1,128 @@
+"""Reads of the Chats list and of a thread."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import and_, func, or_, select
+from sqlalchemy.orm import Session, load_only
+
+from lamella.accounts.models import User
+from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
+from lamella.chat.conversations import derive_conversation_id
+from lamella.chat.listing_references import load_listing_references
+from lamella.chat.models import Conversation, ConversationMember, Message
+from lamella.chat.schemas import ChatMessage, ChatSummary, ChatThread
+from lamella.core.errors import NotFoundError
+from lamella.core.pagination import Page, PageParameters, decode_cursor, split_page
+from lamella.core.runtime import Transaction
+from lamella.media.schemas import build_optional_photo
+
+MAX_COUNTED_CHATS = 100
+SEQUENCE_CURSOR: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)])
+# The bounds keep a forged cursor within the range that converts to UTC.
+CursorTime = Annotated[AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))]
+CHAT_CURSOR = TypeAdapter(tuple[CursorTime, UUID])
+
+
+def list_chats(transaction: Transaction, *, user_id: UUID, page: PageParameters) -> Page[ChatSummary]:
+    last_message_at, peer_id = ConversationMember.last_message_at, ConversationMember.peer_id
+    statement = (
+        select(peer_id, last_message_at, ConversationMember.unread_count, User, Message)
+        .select_from(ConversationMember)
+        .outerjoin(User, User.id == peer_id)
+        .outerjoin(Message, Message.id == ConversationMember.last_message_id)
+        .where(ConversationMember.user_id == user_id, User.hidden.is_not(True))
+        .options(load_only(*USER_SUMMARY_COLUMNS))
+        .order_by(last_message_at.desc(), peer_id.desc())
+        .limit(page.limit + 1)
+    )
+    if page.cursor is not None:
+        cursor_time, cursor_peer_id = decode_cursor(page.cursor, CHAT_CURSOR)
+        is_tied = and_(last_message_at == cursor_time, peer_id < cursor_peer_id)
+        statement = statement.where(or_(last_message_at < cursor_time, is_tied))
+    rows, next_cursor = split_page(
+        transaction.session.execute(statement).all(),
+        limit=page.limit,
+        get_sort_key=lambda row: (row.last_message_at, row.peer_id),
+    )
+    messages = build_chat_messages(transaction, [row.Message for row in rows if row.Message is not None])
+    messages_by_id = {message.id: message for message in messages}
+    items = [
+        ChatSummary(
+            id=derive_conversation_id(user_id, row.peer_id),
+            peer_id=row.peer_id,
+            peer=row.User and build_user_summary(row.User, public_url=transaction.public_url),
+            last_message=row.Message and messages_by_id[row.Message.id],
+            last_message_at=row.last_message_at,
+            # The messages of a deleted member were deleted with the account.
+            unread_count=0 if row.User is None else row.unread_count,
+        )
+        for row in rows
+    ]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def count_unread_chats(session: Session, *, user_id: UUID) -> int:
+    unread_chats = (
+        select(ConversationMember.peer_id)
+        .join(User, User.id == ConversationMember.peer_id)
+        .where(ConversationMember.user_id == user_id, ConversationMember.unread_count > 0, ~User.hidden)
+        .limit(MAX_COUNTED_CHATS)
+    )
+    return session.scalars(select(func.count()).select_from(unread_chats.subquery())).one()
+
+
+def load_thread(transaction: Transaction, *, user_id: UUID, peer_id: UUID, listing_id: UUID | None) -> ChatThread:
+    """Return the header of a thread, which may have no messages yet. `listing_id` overrides its latest listing."""
+    session = transaction.session
+    peer = session.get(User, peer_id)
+    is_former_member = peer is None and session.get(ConversationMember, (user_id, peer_id)) is not None
+    if not is_former_member and (peer is None or peer.hidden or peer_id == user_id):
+        raise NotFoundError("user_not_found", f"peer_id={peer_id} is not another visible user")
+    conversation = session.get(Conversation, derive_conversation_id(user_id, peer_id))
+    if listing_id is None and conversation is not None:
+        listing_id = conversation.listing_id
+    return ChatThread(
+        peer=peer and build_user_summary(peer, public_url=transaction.public_url),
+        peer_city=peer.city if peer is not None and peer.has_public_shop else None,
+        listing=load_listing_references(transaction, listing_ids=[listing_id]).get(listing_id),
+    )
+
+
+def list_messages(transaction: Transaction, *, user_id: UUID, peer_id: UUID, page: PageParameters) -> Page[ChatMessage]:
+    """Return the messages between the two users, newest first."""
+    statement = (
+        select(Message)
+        .where(Message.conversation_id == derive_conversation_id(user_id, peer_id), ~Message.hidden)
+        .order_by(Message.sequence.desc())
+        .limit(page.limit + 1)
+    )
+    if page.cursor is not None:
+        statement = statement.where(Message.sequence < decode_cursor(page.cursor, SEQUENCE_CURSOR))
+    if transaction.session.scalar(select(User.hidden).where(User.id == peer_id)):
+        raise NotFoundError("user_not_found", f"peer_id={peer_id} is hidden")
+    rows = transaction.session.scalars(statement).all()
+    messages, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda message: message.sequence)
+    return Page(items=build_chat_messages(transaction, messages), next_cursor=next_cursor)
+
+
+def build_chat_messages(transaction: Transaction, messages: Sequence[Message]) -> list[ChatMessage]:
+    listings = load_listing_references(transaction, listing_ids=[message.listing_id for message in messages])
+    return [
+        ChatMessage(
+            id=message.id,
+            conversation_id=message.conversation_id,
+            sequence=message.sequence,
+            sender_id=message.sender_id,
+            recipient_id=message.recipient_id,
+            text=message.text,
+            photo=build_optional_photo(message.photo, public_url=transaction.public_url),
+            listing=listings.get(message.listing_id),
+            sent_at=message.sent_at,
+            read_at=message.read_at,
+        )
+        for message in messages
+    ]

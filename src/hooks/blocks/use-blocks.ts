@@ -1,0 +1,56 @@
+import { useMutation, useQuery, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+
+import { queryKeyRoots } from "@/api/query-keys";
+import type { UserSummary } from "@/api/schema";
+import { unwrapResponse } from "@/api/unwrap-response";
+import { useOptionalAccount } from "@/hooks/accounts/use-account";
+import { useApi } from "@/hooks/use-api";
+import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
+import { t } from "@/i18n";
+import { showErrorToast, showToast } from "@/state/toast";
+
+const AFFECTED_QUERY_KEYS = [queryKeyRoots.blocks, queryKeyRoots.posts, queryKeyRoots.notifications];
+
+export type BlockTarget = Pick<UserSummary, "id" | "name">;
+
+interface BlockChange {
+  user: BlockTarget;
+  isBlocked: boolean;
+}
+
+export function useBlockedUsers(): PagedQuery<UserSummary> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...queryKeyRoots.blocks, "list"],
+    fetchPage: (cursor) => unwrapResponse(api.GET("/blocked-users", { params: { query: { cursor } } })),
+  });
+}
+
+/** Returns whether the signed-in user has blocked the user `id`. */
+export function useIsBlocked(id: string): boolean {
+  const api = useApi();
+  const account = useOptionalAccount();
+  const statusQuery = useQuery({
+    queryKey: [...queryKeyRoots.blocks, "status", id],
+    queryFn: () => unwrapResponse(api.GET("/blocked-users/{id}", { params: { path: { id } } })),
+    enabled: account !== null && account.id !== id,
+  });
+  return statusQuery.data?.isBlocked ?? false;
+}
+
+export function useBlockMutation(): UseMutationResult<unknown, Error, BlockChange> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn({ user, isBlocked }: BlockChange) {
+      const options = { params: { path: { id: user.id } } };
+      if (isBlocked) return unwrapResponse(api.PUT("/blocked-users/{id}", options));
+      return unwrapResponse(api.DELETE("/blocked-users/{id}", options));
+    },
+    onSuccess(_result, { user, isBlocked }) {
+      showToast({ text: t(isBlocked ? "blocks.blocked" : "blocks.unblocked", { name: user.name }) });
+      return Promise.all(AFFECTED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    },
+    onError: showErrorToast,
+  });
+}
