@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
@@ -24,11 +24,21 @@ export const queryClient = new QueryClient({
   },
 });
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pageParams" in data;
+}
+
+/** A launch refetches every restored page, one after another, so a paged list is stored with its first page only. */
+function dropLaterPages(data: unknown): unknown {
+  return isInfiniteData(data) ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
+}
+
 export const persistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
   persister: createAsyncStoragePersister({ storage: deviceStorage, key: "query-cache" }),
   maxAge: Infinity,
   buster: Constants.expoConfig?.version,
   dehydrateOptions: {
+    serializeData: dropLaterPages,
     shouldDehydrateQuery: (query) => query.meta?.isPersisted === true && query.state.data !== undefined,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: PERSISTED_QUERY_OPTIONS.gcTime } } },
