@@ -17,6 +17,7 @@ from dev.application import create_dev_app, create_dev_services, create_dev_sett
 from dev.databases import delete_user_data, open_scratch_database
 from dev.demo.seed import seed_demo_data
 from dev.fakes import SentMail, TerminalMailer
+from dev.server_process import UNREACHED_RATE_LIMITS
 from lamella.accounts.models import User
 from lamella.core.dependencies import CurrentRuntime, CurrentTransaction
 from lamella.membership.service import set_tier_by_email
@@ -63,6 +64,7 @@ def main(demo: bool = False) -> None:
         port = listener.getsockname()[1]
         prepare_database(database_url, min_city_population=MIN_CITY_POPULATION)
         settings = create_dev_settings(database_url=database_url, media_directory=Path(media_directory), port=port)
+        settings.rate_limits = UNREACHED_RATE_LIMITS
         if demo:
             seed_demo_data(settings)
         app = create_dev_app(settings, replace(create_dev_services(), mailer=mailer))
