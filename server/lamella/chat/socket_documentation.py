@@ -1,4 +1,7 @@
-"""Describes the Socket.IO events as OpenAPI webhooks, which puts their payloads in the app's generated types."""
+"""Describes the Socket.IO events as OpenAPI webhooks, which puts their payloads in the app's generated types.
+
+A request body is what the client sends, and a response is what it receives.
+"""
 
 from fastapi import APIRouter
 
@@ -31,21 +34,21 @@ def move_read_marker(payload: ReadMarkerUpdate) -> None:
     """The response is the acknowledgement."""
 
 
-@socket_events.post("server message:new")
-def receive_message(payload: ChatMessage) -> None:
+@socket_events.get("server message:new", response_model=ChatMessage)
+def receive_message() -> None:
     """Sent to every device of both members."""
 
 
-@socket_events.post("server message:read")
-def receive_read_marker(payload: ReadMarker) -> None:
+@socket_events.get("server message:read", response_model=ReadMarker)
+def receive_read_marker() -> None:
     """Sent to every device of both members."""
 
 
-@socket_events.post("server chat:changed")
-def receive_chat_change(payload: ChatChange) -> None:
+@socket_events.get("server chat:changed", response_model=ChatChange)
+def receive_chat_change() -> None:
     """An editor hid or restored a message, so the loaded history is out of date."""
 
 
-@socket_events.post("server notification:new")
-def receive_notification(payload: InboxEntry) -> None:
+@socket_events.get("server notification:new", response_model=InboxEntry)
+def receive_notification() -> None:
     """A push, delivered over the socket."""

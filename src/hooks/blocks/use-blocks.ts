@@ -38,7 +38,7 @@ export function useIsBlocked(id: string): boolean {
   return statusQuery.data?.isBlocked ?? false;
 }
 
-export function useBlockMutation(): UseMutationResult<unknown, Error, BlockChange> {
+export function useBlockMutation(): UseMutationResult<undefined, unknown, BlockChange> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
