@@ -5,7 +5,6 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from babel.numbers import get_currency_precision
 from sqlalchemy import bindparam, func, select
 
 from lamella.accounts.models import User
@@ -13,6 +12,7 @@ from lamella.breeding.models import Animal, Sex
 from lamella.core.runtime import Transaction
 from lamella.core.schemas import ApiModel
 from lamella.listings.models import Listing, ListingStatus
+from lamella.listings.prices import quantize_price
 from lamella.media.schemas import Photo, build_first_photo
 
 
@@ -54,11 +54,6 @@ _CARDS_BY_IDS = (
     .join(User, User.id == Listing.breeder_id)
     .where(Listing.id.in_(bindparam("listing_ids", expanding=True)))
 )
-
-
-def quantize_price(price: Decimal, *, currency: str) -> Decimal:
-    """Return `price` with the decimals of `currency`: 480.00 for USD, 1250000 for KRW."""
-    return round(price, get_currency_precision(currency))
 
 
 def load_listing_summaries(transaction: Transaction, *, listing_ids: Sequence[UUID]) -> list[ListingSummary]:

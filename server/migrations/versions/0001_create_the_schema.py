@@ -444,16 +444,23 @@ def upgrade() -> None:
             sa.Enum("available", "reserved", "sold", "withdrawn", name="listingstatus", native_enum=False, length=24),
             nullable=False,
         ),
+        sa.Column(
+            "active_marker",
+            sa.Integer(),
+            sa.Computed("nullif(status in ('available', 'reserved'), 0)", persisted=True),
+            nullable=True,
+        ),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column("hidden", sa.Boolean(), nullable=False),
         sa.Column("created_at", database.UtcDateTime(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["animal_id"], ["animal.id"], name=op.f("fk_listing_animal_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["breeder_id"], ["user.id"], name=op.f("fk_listing_breeder_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("animal_id", "active_marker", name=op.f("uq_listing_animal_id_active_marker")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
-    op.create_index(op.f("ix_listing_animal_id"), "listing", ["animal_id"], unique=False)
+    op.create_index(op.f("ix_listing_breeder_id_hidden_id"), "listing", ["breeder_id", "hidden", "id"], unique=False)
     op.create_index(
         op.f("ix_listing_breeder_id_status_hidden_id"),
         "listing",
@@ -585,6 +592,21 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_listing_alert_is_pending"), "listing_alert", ["is_pending"], unique=False)
+    op.create_table(
+        "saved_listing",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["listing_id"], ["listing.id"], name=op.f("fk_saved_listing_listing_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_saved_listing_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("listing_id", "user_id", name=op.f("uq_saved_listing_listing_id_user_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_saved_listing_user_id_id"), "saved_listing", ["user_id", "id"], unique=False)
     op.create_table(
         "search_listing",
         sa.Column("listing_id", database.BinaryUuid(length=16), nullable=False),
