@@ -1,1 +1,67 @@
-export function useRecordSync(): void {}
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import { ApiError } from "@/api/api-error";
+import { queryKeyRoots } from "@/api/query-keys";
+import { sendRecordMutation } from "@/api/send-record-mutation";
+import { useAccount } from "@/hooks/accounts/use-account";
+import { useQueueEntries } from "@/hooks/breeding/use-record-queue";
+import { useRecordsQuery } from "@/hooks/breeding/use-records-query";
+import { useResolvePhoto } from "@/hooks/media/use-photo-upload";
+import { useApi } from "@/hooks/use-api";
+import { getRecordQueue } from "@/state/breeding/record-queue";
+import { replayQueue } from "@/state/breeding/record-sync";
+import { useConnectionStore } from "@/state/connection-store";
+import { findNextEntry } from "@/utils/breeding/mutation-queue";
+import type { RecordMutation } from "@/utils/breeding/record-types";
+import { retryWithBackoff } from "@/utils/retry-with-backoff";
+
+/** The mutations that can change what a listing or an inbreeding check shows. */
+const ANIMAL_EDIT_TYPES: RecordMutation["type"][] = ["animal.update", "animal.delete", "egg.update"];
+
+function useReplayQueue(): () => Promise<void> {
+  const api = useApi();
+  const account = useAccount();
+  const queryClient = useQueryClient();
+  const resolvePhoto = useResolvePhoto();
+
+  function invalidateAffectedQueries(mutations: RecordMutation[]): void {
+    const { listings, breeders, inbreeding } = queryKeyRoots;
+    const hasAnimalEdit = mutations.some((mutation) => ANIMAL_EDIT_TYPES.includes(mutation.type));
+    const queryKeys = [queryKeyRoots.account, ...(hasAnimalEdit ? [listings, breeders, inbreeding] : [])];
+    for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
+  }
+
+  return () =>
+    replayQueue(account.id, {
+      sendMutation: (mutation) => sendRecordMutation(api, mutation, resolvePhoto),
+      onAnswered: invalidateAffectedQueries,
+    });
+}
+
+/** Pulls changes, and replays the queue whenever it has an entry to send. A reconnect restarts the backoff. */
+export function useRecordSync(): void {
+  useRecordsQuery();
+  const replayEntries = useEffectEvent(useReplayQueue());
+  const nextEntry = findNextEntry(useQueueEntries());
+  const isOnline = useConnectionStore((state) => state.isOnline);
+
+  useEffect(() => nextEntry && retryWithBackoff(() => replayEntries()), [nextEntry, isOnline]);
+}
+
+/**
+ * Returns the function to await before a request that needs the server to have the edits of `recordIds`. It rejects
+ * with an ApiError if the queue cannot be sent, or if one of those edits was rejected.
+ */
+export function useWaitForRecordSync(): (...recordIds: string[]) => Promise<void> {
+  const account = useAccount();
+  const replayEntries = useReplayQueue();
+
+  return async (...recordIds) => {
+    await replayEntries();
+    const { entries } = getRecordQueue(account.id).getState();
+    if (entries.some(({ status, mutation }) => status !== "sent" && recordIds.includes(mutation.recordId))) {
+      throw new ApiError(409, { code: "record_not_synced", message: `recordIds=${recordIds} have unsent edits` });
+    }
+  };
+}

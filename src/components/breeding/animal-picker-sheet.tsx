@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AnimalRow } from "@/components/breeding/animal-row";
+import { RecordsPlaceholder } from "@/components/breeding/records-placeholder";
+import { SelectionMark } from "@/components/breeding/selection-mark";
+import { Button } from "@/components/ui/button";
+import { EmptyMessage } from "@/components/ui/empty-message";
+import { RecyclingList } from "@/components/ui/recycling-list";
+import { SearchField } from "@/components/ui/search-field";
+import { Sheet, type SheetState } from "@/components/ui/sheet";
+import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
+import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { t } from "@/i18n";
+import { filterAnimalsByQuery, orderAnimals } from "@/utils/breeding/animal-search";
+import type { LocalAnimal } from "@/utils/breeding/record-types";
+
+interface AnimalChoicesProps {
+  /** By default every animal is offered, also the sold and the deceased. */
+  isEligible?: (animal: LocalAnimal) => boolean;
+  selectedIds: readonly (string | null | undefined)[];
+  onSelect: (animal: LocalAnimal) => void;
+  /** Keeps the sheet open until Done. `onSelect` then toggles. */
+  isMultiple?: boolean;
+  /** Says why no animal is eligible. */
+  emptyMessage?: string;
+  /** Further choices above the animals. */
+  renderHeader?: (query: string) => ReactNode;
+}
+
+type AnimalPickerSheetProps = AnimalChoicesProps & SheetState & { title: string };
+
+export function AnimalPickerSheet({ title, isOpen, onClose, onSelect, ...choicesProps }: AnimalPickerSheetProps) {
+  const { isMultiple } = choicesProps;
+
+  function selectAnimal(animal: LocalAnimal): void {
+    onSelect(animal);
+    if (!isMultiple) onClose();
+  }
+
+  const footer = isMultiple && <Button label={t("common.done")} onPress={onClose} />;
+  return (
+    <Sheet isFullHeight title={title} isOpen={isOpen} onClose={onClose} footer={footer}>
+      <AnimalChoices {...choicesProps} onSelect={selectAnimal} />
+    </Sheet>
+  );
+}
+
+function AnimalChoices(props: AnimalChoicesProps) {
+  const { isEligible, selectedIds, onSelect, isMultiple, emptyMessage, renderHeader } = props;
+  const { animals } = useBreedingRecords();
+  const [query, setQuery] = useState("");
+  const eligibleAnimals = orderAnimals(animals.values(), "name").filter((animal) => isEligible?.(animal) ?? true);
+  const emptyText =
+    eligibleAnimals.length > 0
+      ? { title: t("breeding.picker.noMatchTitle"), message: t("breeding.picker.noMatchMessage") }
+      : { title: t("breeding.picker.emptyTitle"), message: emptyMessage ?? t("breeding.picker.emptyMessage") };
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField placeholder={t("breeding.searchPlaceholder")} value={query} onChangeText={setQuery} />
+      </View>
+      <RecyclingList
+        items={filterAnimalsByQuery(eligibleAnimals, query)}
+        getKey={(animal) => animal.id}
+        header={renderHeader?.(query.trim())}
+        renderItem={(animal) => (
+          <AnimalRow
+            animal={animal}
+            role={isMultiple ? "checkbox" : "radio"}
+            aria-checked={selectedIds.includes(animal.id)}
+            trailing={<SelectionMark isSelected={selectedIds.includes(animal.id)} />}
+            onPress={() => onSelect(animal)}
+          />
+        )}
+        empty={
+          <RecordsPlaceholder>
+            <EmptyMessage icon="search-outline" {...emptyText} />
+          </RecordsPlaceholder>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacingScale.sm },
+});
