@@ -7,8 +7,8 @@ from fastapi import Depends
 from fastapi.concurrency import run_in_threadpool
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from lamella.accounts.models import User
-from lamella.accounts.tokens import authenticate_token
+from lamella.accounts.models import AuthSession, User
+from lamella.accounts.tokens import authenticate_token, decode_auth_session_id
 from lamella.core.dependencies import CurrentRuntime, CurrentTransaction
 from lamella.core.errors import ForbiddenError, UnauthorizedError
 
@@ -54,6 +54,15 @@ async def require_user_id(token: BearerToken, runtime: CurrentRuntime) -> UUID:
         return user.id
 
 
+def require_auth_session(token: BearerToken, _user: CurrentUser, transaction: CurrentTransaction) -> AuthSession:
+    auth_session_id = decode_auth_session_id(transaction.runtime.settings, token=token)
+    auth_session = transaction.session.get(AuthSession, auth_session_id)
+    if auth_session is None:
+        raise UnauthorizedError("invalid_token", "token was revoked by a concurrent request")
+    return auth_session
+
+
+CurrentAuthSession = Annotated[AuthSession, Depends(require_auth_session)]
 OptionalUser = Annotated[User | None, Depends(find_user)]
 CurrentBreeder = Annotated[User, Depends(require_breeder)]
 CurrentEditor = Annotated[User, Depends(require_editor)]

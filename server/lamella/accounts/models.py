@@ -73,3 +73,17 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=generate_id)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("user.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # Set after a sign-in by code: until then, this session can replace the password without knowing it.
+    password_reset_expires_at: Mapped[datetime | None]
+
+
+class OneTimeCode(Base):
+    """The latest code sent to an address, which need not have an account."""
+
+    __tablename__ = "one_time_code"
+    __table_args__ = (TABLE_OPTIONS,)
+
+    email: Mapped[str] = mapped_column(create_exact_string_type(MAX_EMAIL_LENGTH), primary_key=True)
+    code_hash: Mapped[str] = mapped_column(String(64))
+    wrong_attempt_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

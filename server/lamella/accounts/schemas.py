@@ -12,6 +12,7 @@ from lamella.media.schemas import Photo, PhotoUrl
 from lamella.membership.tiers import Tier, TierLimits
 from lamella.membership.usage import TierUsage
 
+CODE_LENGTH = 6
 MAX_LINK_COUNT = 5
 MAX_LINK_LENGTH = 300
 TIME_ZONE_NAMES = available_timezones()
@@ -28,15 +29,37 @@ def _normalize_link(link: str) -> str:
 
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
-Password = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+# Looser than NewPassword, so that a mistyped password is reported as wrong and not as invalid input.
+EnteredPassword = Annotated[str, StringConstraints(max_length=1_024)]
 TimeZoneName = Annotated[str, AfterValidator(_check_time_zone)]
 CityLabel = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_CITY_LENGTH)]
 ShopLink = Annotated[str, StringConstraints(max_length=MAX_LINK_LENGTH), AfterValidator(_normalize_link)]
 
 
+class SignUpCredentials(ApiModel):
+    email: Email
+    password: NewPassword
+
+
 class PasswordCredentials(ApiModel):
     email: Email
-    password: Password
+    password: EnteredPassword
+
+
+class CodeRequest(ApiModel):
+    email: Email
+
+
+class CodeCredentials(ApiModel):
+    email: Email
+    code: str = Field(pattern=f"^[0-9]{{{CODE_LENGTH}}}$")
+
+
+class PasswordChange(ApiModel):
+    # Required unless the account has no password, or this session has just signed in by code.
+    current_password: EnteredPassword | None = None
+    new_password: NewPassword
 
 
 class Account(ApiModel):
@@ -98,3 +121,8 @@ class AccountUpdate(ApiModel):
 class SignInResult(ApiModel):
     token: str
     user: Account
+
+
+class CodeSignInResult(SignInResult):
+    # True if this was the first proof of the address, which removed the password chosen at sign-up.
+    is_password_revoked: bool

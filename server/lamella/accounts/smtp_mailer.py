@@ -1,6 +1,7 @@
 import asyncio
 import logging
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
 from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
@@ -24,6 +25,9 @@ class SmtpMailer:
         message["From"] = self._sender
         message["To"] = recipient
         message["Subject"] = subject
+        # Some mail providers refuse a message without these two headers, and not every relay adds them.
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(text)
         delivery = aiosmtplib.send(
             message,

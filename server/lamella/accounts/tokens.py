@@ -12,6 +12,7 @@ from lamella.core.runtime import Transaction
 from lamella.core.settings import Settings
 
 TOKEN_LIFETIME = timedelta(days=180)
+PASSWORD_RESET_WINDOW = timedelta(minutes=30)
 JWT_ALGORITHM = "HS256"
 
 # Built once, because every authenticated request runs it.
@@ -22,8 +23,12 @@ _USER_BY_AUTH_SESSION = (
 )
 
 
-def issue_token(transaction: Transaction, *, user_id: UUID) -> str:
-    auth_session = AuthSession(user_id=user_id, expires_at=transaction.now + TOKEN_LIFETIME)
+def issue_token(transaction: Transaction, *, user_id: UUID, allows_password_reset: bool = False) -> str:
+    auth_session = AuthSession(
+        user_id=user_id,
+        expires_at=transaction.now + TOKEN_LIFETIME,
+        password_reset_expires_at=transaction.now + PASSWORD_RESET_WINDOW if allows_password_reset else None,
+    )
     transaction.session.add(auth_session)
     transaction.session.flush()
     key = _load_key(transaction.runtime.settings)

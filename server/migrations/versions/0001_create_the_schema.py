@@ -39,6 +39,17 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_city_name_initial_score"), "city_name", ["initial", "score"], unique=False)
     op.create_table(
+        "one_time_code",
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("code_hash", sa.String(length=64), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("email"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_one_time_code_expires_at"), "one_time_code", ["expires_at"], unique=False)
+    op.create_table(
         "user",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
@@ -117,6 +128,7 @@ def upgrade() -> None:
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("expires_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.Column("password_reset_expires_at", database.UtcDateTime(fsp=6), nullable=True),
         sa.ForeignKeyConstraint(["user_id"], ["user.id"], name=op.f("fk_auth_session_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",

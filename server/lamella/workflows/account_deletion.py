@@ -1,0 +1,25 @@
+from functools import partial
+
+from sqlalchemy import delete, select
+
+from lamella.accounts.locking import lock_user
+from lamella.accounts.models import OneTimeCode, User
+from lamella.chat.connection_service import close_revoked_sockets
+from lamella.core.runtime import Transaction
+from lamella.media.models import Upload
+from lamella.media.storage import delete_photo_files
+
+
+def delete_account(transaction: Transaction, *, user: User) -> None:
+    """Delete `user`. Foreign keys remove most of their rows; the steps here cover what a cascade cannot."""
+    session = transaction.session
+    # Every insert that refers to the user waits for this lock, so nothing is added behind the steps below.
+    lock_user(session, user_id=user.id)
+    photo_keys = session.scalars(select(Upload.key).where(Upload.owner_id == user.id)).all()
+
+    session.execute(delete(OneTimeCode).where(OneTimeCode.email == user.email))
+    session.execute(delete(User).where(User.id == user.id))
+
+    close_revoked_sockets(transaction, user_id=user.id)
+    media_directory = transaction.runtime.settings.media_directory
+    transaction.call_after_commit(partial(delete_photo_files, media_directory, keys=photo_keys))
