@@ -1,6 +1,5 @@
-import { TabScreen } from "@/components/ui/screen";
-import { t } from "@/i18n";
+import { DiscoverScreen } from "@/components/search/discover-screen";
 
-export default function TabRoute() {
-  return <TabScreen title={t("common.tabs.discover")}>{null}</TabScreen>;
+export default function DiscoverRoute() {
+  return <DiscoverScreen />;
 }
