@@ -1,6 +1,5 @@
-import { TabScreen } from "@/components/ui/screen";
-import { t } from "@/i18n";
+import { BreedingHubScreen } from "@/components/season/breeding-hub-screen";
 
-export default function TabRoute() {
-  return <TabScreen title={t("common.tabs.breeding")}>{null}</TabScreen>;
+export default function BreedingRoute() {
+  return <BreedingHubScreen />;
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -12,9 +13,11 @@ interface StepperProps {
   min: number;
   max: number;
   onChange: (value: number) => void;
+  /** An input that replaces the text of `value`. */
+  children?: ReactNode;
 }
 
-export function Stepper({ label, value, min, max, onChange }: StepperProps) {
+export function Stepper({ label, value, min, max, onChange, children }: StepperProps) {
   return (
     <HStack gap="xs">
       <IconButton
@@ -24,9 +27,11 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps) {
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="numeric" align="center" aria-live="polite" style={styles.value}>
-        {value}
-      </AppText>
+      {children ?? (
+        <AppText variant="numeric" align="center" aria-live="polite" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       <IconButton
         icon="add"
         variant="tinted"

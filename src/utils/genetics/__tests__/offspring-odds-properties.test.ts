@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import type { Species } from "@/api/schema";
 import { getServerSpecies } from "@/test/factories/server-catalog";

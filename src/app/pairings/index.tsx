@@ -1,0 +1,5 @@
+import { PairingListScreen } from "@/components/season/pairing-list-screen";
+
+export default function PairingsRoute() {
+  return <PairingListScreen />;
+}

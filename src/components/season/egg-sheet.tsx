@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+
+import { EggIllustration } from "@/components/season/egg-illustration";
+import { EggStatusButtons } from "@/components/season/egg-status-buttons";
+import { AppText } from "@/components/ui/app-text";
+import { Sheet } from "@/components/ui/sheet";
+import { HStack, VStack } from "@/components/ui/stack";
+import { TextButton } from "@/components/ui/text-button";
+import { useClutchCaption } from "@/hooks/season/use-clutch-caption";
+import type { EggSheetState } from "@/hooks/season/use-egg-sheet";
+import { useAfterDismiss } from "@/hooks/use-after-dismiss";
+import { useCurrentDate } from "@/hooks/use-current-date";
+import { t } from "@/i18n";
+import { formatEggName, formatEggStatus, formatPairName } from "@/utils/season/season-text";
+
+export function EggSheet({ egg, isOpen, onClose }: EggSheetState) {
+  const currentDate = useCurrentDate();
+  const clutchCaption = useClutchCaption(egg.clutch);
+  const { closeAndRun, onDismiss } = useAfterDismiss(onClose);
+
+  function openLabel(): void {
+    router.push({ pathname: "/labels", params: egg.hatchling ? { animalIds: egg.hatchling.id } : { eggIds: egg.id } });
+  }
+
+  return (
+    <Sheet
+      title={egg.hatchling?.name ?? formatEggName(egg)}
+      accessory={
+        <TextButton label={t("season.egg.printLabel")} icon="qr-code" onPress={() => closeAndRun(openLabel)} />
+      }
+      isOpen={isOpen}
+      onClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <HStack gap="lg">
+        <EggIllustration status={egg.status} width={64} />
+        <VStack isFlexible>
+          <AppText variant="emphasis" numberOfLines={2}>
+            {formatPairName(egg.clutch.pairing)}
+          </AppText>
+          <AppText>{formatEggStatus(egg, currentDate)}</AppText>
+          <AppText variant="caption" color="mutedForeground">
+            {clutchCaption}
+          </AppText>
+        </VStack>
+      </HStack>
+      <EggStatusButtons egg={egg} closeAndRun={(callback) => isOpen && closeAndRun(callback)} />
+    </Sheet>
+  );
+}
