@@ -8,6 +8,7 @@ import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
 import { createDraftStorage } from "@/state/form-drafts";
 import { pickChangedFields } from "@/utils/changed-fields";
+import { navigateBack } from "@/utils/navigation";
 
 interface EditorFormOptions<Values extends FieldValues, Output, Result> extends SubmitFormOptions<
   Values,
@@ -20,6 +21,8 @@ interface EditorFormOptions<Values extends FieldValues, Output, Result> extends 
 
 export interface EditorForm<Values extends FieldValues, Output = Values> extends SubmitForm<Values, Output> {
   hasRestoredDraft: boolean;
+  /** Discards the draft and goes back without asking. Call it after deleting what is edited. */
+  closeEditor: () => void;
 }
 
 /** The form of a screen that closes on save: its draft survives a restart, and leaving it with changes asks first. */
@@ -81,5 +84,11 @@ export function useEditorForm<Values extends FieldValues, Output, Result>({
     return subscribe({ formState: { values: true }, callback: storeDraft });
   }, [draftStorage, savedValues, subscribe]);
 
-  return { ...submitForm, hasRestoredDraft: restoredDraft !== null };
+  function closeEditor(): void {
+    discardDraft();
+    allowRemoval();
+    navigateBack();
+  }
+
+  return { ...submitForm, hasRestoredDraft: restoredDraft !== null, closeEditor };
 }

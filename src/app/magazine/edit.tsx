@@ -1,0 +1,1 @@
+export { MagazineEditorScreen as default } from "@/components/breeders/magazine-editor-screen";
