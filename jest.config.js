@@ -14,7 +14,7 @@ module.exports = {
     resolver: "react-native-reanimated/jest/resolver",
     moduleNameMapper: { "^@/(assets|dev|test)/(.*)$": "<rootDir>/$1/$2", "^@/(.*)$": "<rootDir>/src/$1" },
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
-    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts", "<rootDir>/test/socket-setup.ts"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", "(?!(@shopify/flash-list|fast-check|pure-rand|"),
     ),

@@ -7,6 +7,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .confirm-dialog {
   width: 270px;
   padding: 24px 20px 16px;

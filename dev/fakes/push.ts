@@ -1,4 +1,5 @@
-import type { Push, PushContent, PushPermission } from "@/services/push";
+import type { Push, PushPermission } from "@/services/push";
+import type { NotificationContent } from "@/utils/notifications/notification-content";
 
 type PushListener = Parameters<Push["onReceive"]>[0];
 
@@ -6,9 +7,9 @@ export interface FakePush extends Push {
   permission: PushPermission;
   /** The user's answer to the permission prompt. */
   promptResult: PushPermission;
-  shownPushes: PushContent[];
+  shownPushes: NotificationContent[];
   /** `date` is an ISO timestamp. */
-  scheduledPushes: (PushContent & { eggId: string; date: string })[];
+  scheduledPushes: (NotificationContent & { eggId: string; date: string })[];
   tapPush: (path: string) => void;
 }
 

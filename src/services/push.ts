@@ -1,11 +1,6 @@
-export type PushPermission = "granted" | "undetermined" | "denied";
+import type { NotificationContent } from "@/utils/notifications/notification-content";
 
-export interface PushContent {
-  title: string;
-  body: string;
-  /** The route that a tap opens. */
-  path: string;
-}
+export type PushPermission = "granted" | "undetermined" | "denied";
 
 export interface Push {
   getPermission: () => Promise<PushPermission>;
@@ -19,9 +14,9 @@ export interface Push {
    */
   onReceive: (listener: (event: { path: string; isTapped: boolean }) => void) => () => void;
   /** Alerts the user now, replacing an earlier notification with the same `path`. */
-  show: (content: PushContent) => Promise<void>;
+  show: (content: NotificationContent) => Promise<void>;
   /** Alerts the user at `date`, also when the app is closed or offline. */
-  schedule: (eggId: string, date: Date, content: PushContent) => Promise<void>;
+  schedule: (eggId: string, date: Date, content: NotificationContent) => Promise<void>;
   cancelScheduled: () => Promise<void>;
   /** Removes the delivered notifications from the system's list. */
   dismissShown: () => Promise<void>;

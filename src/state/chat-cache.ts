@@ -3,6 +3,7 @@ import type { InfiniteData } from "@tanstack/react-query";
 import { queryKeyRoots } from "@/api/query-keys";
 import type { ChatMessage, PageChatMessage, ReadMarker } from "@/api/schema";
 import { queryClient } from "@/state/query-cache";
+import { restartQueries } from "@/state/restart-queries";
 
 /** The number of threads whose latest page stays on the device for reading offline. */
 const MAX_CACHED_THREADS = 20;
@@ -19,14 +20,13 @@ type MessagePages = InfiniteData<PageChatMessage>;
 function updateMessages(peerId: string, updatePage: (items: ChatMessage[], pageIndex: number) => ChatMessage[]): void {
   const queryKey = [...chatQueryKeys.messages, peerId];
   // A response that is on its way can predate the event, and would overwrite it.
-  const isFetching = queryClient.isFetching({ queryKey }) > 0;
-  if (isFetching) void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
+  if (queryClient.isFetching({ queryKey }) > 0) void restartQueries(queryKey);
   queryClient.setQueryData<MessagePages>(
     queryKey,
     (data) =>
       data && { ...data, pages: data.pages.map((page, index) => ({ ...page, items: updatePage(page.items, index) })) },
   );
-  void queryClient.invalidateQueries({ queryKey: chatQueryKeys.overview });
+  void restartQueries(chatQueryKeys.overview);
 }
 
 /** Adds `message` to the loaded history of its thread, as seen by `userId`. A repeated message changes nothing. */
@@ -36,7 +36,7 @@ export function cacheMessage(userId: string, message: ChatMessage): void {
     if (pageIndex > 0 || items.some((item) => item.id === message.id)) return items;
     return [message, ...items].sort((first, second) => second.sequence - first.sequence);
   });
-  if (message.listing) void queryClient.invalidateQueries({ queryKey: [...chatQueryKeys.threads, peerId] });
+  if (message.listing) void restartQueries([...chatQueryKeys.threads, peerId]);
 }
 
 export function cacheReadMarker(userId: string, { readerId, senderId, sequence, readAt }: ReadMarker): void {
@@ -46,7 +46,7 @@ export function cacheReadMarker(userId: string, { readerId, senderId, sequence, 
   );
 }
 
-/** Bounds the persisted cache: of the threads that are not open, it keeps the first page of the most recent ones. */
+/** Bounds the cache: of the threads that are not open, it keeps the first page of the most recent ones. */
 export function pruneChatCache(): void {
   for (const queryKey of [chatQueryKeys.threads, chatQueryKeys.messages]) {
     const queries = queryClient.getQueryCache().findAll({ queryKey, type: "inactive" });

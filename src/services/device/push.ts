@@ -2,7 +2,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import { t } from "@/i18n";
-import type { Push, PushContent, PushPermission } from "@/services/push";
+import type { Push, PushPermission } from "@/services/push";
+import type { NotificationContent } from "@/utils/notifications/notification-content";
 
 const ACTIVITY_CHANNEL_ID = "activity";
 const EGG_CHANNEL_ID = "eggs";
@@ -23,7 +24,7 @@ function convertPermission({ granted, canAskAgain }: Notifications.NotificationP
   return canAskAgain ? "undetermined" : "denied";
 }
 
-function convertContent({ title, body, path }: PushContent): Notifications.NotificationContentInput {
+function convertContent({ title, body, path }: NotificationContent): Notifications.NotificationContentInput {
   return { title, body, data: { path }, sound: true };
 }
 
@@ -70,6 +71,7 @@ export const devicePush: Push = {
   },
   onReceive: subscribeToNotifications,
   async show(content) {
+    if (!(await Notifications.getPermissionsAsync()).granted) return;
     await createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: content.path,
