@@ -76,6 +76,12 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       "expo-localization",
     ],
+    extra: {
+      hasMapsKey: {
+        ios: Boolean(process.env.GOOGLE_MAPS_IOS_KEY),
+        android: Boolean(process.env.GOOGLE_MAPS_ANDROID_KEY),
+      },
+    },
     experiments: { typedRoutes: true, reactCompiler: true },
   };
 }

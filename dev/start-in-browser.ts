@@ -1,5 +1,6 @@
 import "./browser/preview.css";
 
+import { BrowserAreaMap } from "./browser/area-map";
 import { BrowserDatePicker } from "./browser/date-picker";
 import { confirmWithDialog } from "./browser/dialog";
 import { loadBrowserFileStore } from "./browser/files";
@@ -37,5 +38,6 @@ void loadBrowserFileStore().then((files) =>
     TabNavigator: BrowserTabNavigator,
     DatePicker: BrowserDatePicker,
     Toggle: BrowserToggle,
+    AreaMap: BrowserAreaMap,
   }),
 );

@@ -2,6 +2,7 @@ import * as Haptics from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { Appearance } from "react-native";
 
+import { hasMapsKey, NativeAreaMap } from "@/components/platform/native-area-map";
 import { NativeDatePicker } from "@/components/platform/native-date-picker";
 import { NativeTabNavigator } from "@/components/platform/native-tab-navigator";
 import { NativeToggle } from "@/components/platform/native-toggle";
@@ -33,5 +34,6 @@ export function createDeviceServices(apiUrl: string): Services {
     TabNavigator: NativeTabNavigator,
     DatePicker: NativeDatePicker,
     Toggle: NativeToggle,
+    AreaMap: hasMapsKey() ? NativeAreaMap : null,
   };
 }

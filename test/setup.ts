@@ -8,6 +8,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: "DateTimePicker",
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Circle: "Circle", Marker: "Marker" }));
 // Under Jest, MMKV keeps its values in memory and never calls Nitro.
 jest.mock("react-native-nitro-modules", () => ({}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));

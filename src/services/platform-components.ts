@@ -1,3 +1,4 @@
+import type { Photo } from "@/api/schema";
 import type { IsoDate } from "@/utils/calendar-date";
 
 /** The route files in `src/app/(tabs)/`. */
@@ -20,4 +21,23 @@ export interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
+}
+
+export interface AreaMapPin {
+  id: string;
+  name: string;
+  photo: Photo | null;
+  lat: number;
+  lng: number;
+}
+
+/** A map that fills its parent and frames a circle around `center`. */
+export interface AreaMapProps {
+  center: { lat: number; lng: number };
+  radiusKm: number;
+  pins: AreaMapPin[];
+  selectedPinId: string | null;
+  onSelectPin: (pinId: string) => void;
+  /** The heights that other views cover. The circle and the map's attribution stay between them. */
+  insets: { top: number; bottom: number };
 }

@@ -2,7 +2,7 @@ import type { ComponentRef, ComponentType } from "react";
 import type { View } from "react-native";
 
 import type { Billing } from "@/services/billing";
-import type { DatePickerProps, TabNavigatorProps, ToggleProps } from "@/services/platform-components";
+import type { AreaMapProps, DatePickerProps, TabNavigatorProps, ToggleProps } from "@/services/platform-components";
 import type { Push } from "@/services/push";
 
 export interface TokenStore {
@@ -72,4 +72,6 @@ export interface Services {
   TabNavigator: ComponentType<TabNavigatorProps>;
   DatePicker: ComponentType<DatePickerProps>;
   Toggle: ComponentType<ToggleProps>;
+  /** Null in a build without a maps key. */
+  AreaMap: ComponentType<AreaMapProps> | null;
 }

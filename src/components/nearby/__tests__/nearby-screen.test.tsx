@@ -1,0 +1,48 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { NearbyScreen } from "@/components/nearby/nearby-screen";
+import { NativeAreaMap } from "@/components/platform/native-area-map";
+import type { Services } from "@/services/types";
+import { buildAccount } from "@/test/factories/accounts";
+import { buildBreederSummary } from "@/test/factories/listings";
+import { renderWithProviders } from "@/test/render";
+
+const BREEDER = { ...buildBreederSummary(), lat: 45.59, lng: -122.68, distanceKm: 7.784 };
+
+function renderNearby(AreaMap: Services["AreaMap"] = NativeAreaMap) {
+  return renderWithProviders(<NearbyScreen />, {
+    account: buildAccount({ city: "Portland, Oregon", lat: 45.52, lng: -122.68 }),
+    routes: { "GET /nearby-breeders": { items: [BREEDER], nextCursor: null } },
+    services: { AreaMap },
+  });
+}
+
+it("lists breeders in a build without a maps key", async () => {
+  await renderNearby(null);
+
+  expect(await screen.findByRole("button", { name: /^Ember Scale, 8 km away/ })).toBeOnTheScreen();
+});
+
+it("draws the chosen radius on the map in meters", async () => {
+  await renderNearby();
+
+  await fireEvent.press(screen.getByRole("radio", { name: "50 km" }));
+
+  expect(screen.container.queryAll(({ type }) => type === "Circle")[0]).toHaveProp("radius", 50_000);
+});
+
+it("selects the row of a pressed pin", async () => {
+  await renderNearby();
+
+  await fireEvent.press(await screen.findByLabelText("Map pin: Ember Scale"));
+
+  expect(screen.getByRole("button", { name: /^Ember Scale.*Selected$/ })).toBeOnTheScreen();
+});
+
+it("opens the magazine page from a row", async () => {
+  const { view } = await renderNearby();
+
+  await fireEvent.press(await screen.findByRole("button", { name: /^Ember Scale/ }));
+
+  expect(view.getPathname()).toBe("/b/ember-scale");
+});

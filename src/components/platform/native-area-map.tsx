@@ -1,0 +1,98 @@
+import Constants from "expo-constants";
+import { useEffect, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+import MapView, { Circle, Marker, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
+
+import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
+import type { ColorTokens } from "@/constants/colors";
+import { useColorSchemeName, useColorTokens } from "@/hooks/use-color-tokens";
+import { t } from "@/i18n";
+import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
+import { calculateMapRegion } from "@/utils/map-region";
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const CIRCLE_FILL_ALPHA_HEX = "1F";
+const waterColors = { light: "#BFD6DC", dark: "#14262B" };
+
+/** The Google Maps SDK ends the app when a map is shown without a key. */
+export function hasMapsKey(): boolean {
+  return Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;
+}
+
+function buildMapStyle(colors: ColorTokens, waterColor: string): MapStyleElement[] {
+  return [
+    { elementType: "geometry", stylers: [{ color: colors.brandTint }] },
+    { elementType: "labels.icon", stylers: [{ visibility: "off" }] },
+    { elementType: "labels.text.fill", stylers: [{ color: colors.mutedForeground }] },
+    { elementType: "labels.text.stroke", stylers: [{ color: colors.card }] },
+    { featureType: "poi", stylers: [{ visibility: "off" }] },
+    { featureType: "road", elementType: "geometry", stylers: [{ color: colors.card }] },
+    { featureType: "water", elementType: "geometry", stylers: [{ color: waterColor }] },
+  ];
+}
+
+export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {
+  const colors = useColorTokens();
+  const colorSchemeName = useColorSchemeName();
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (isReady) mapRef.current?.animateToRegion(calculateMapRegion(center, radiusKm));
+  }, [isReady, center, radiusKm]);
+
+  const centerCoordinate = { latitude: center.lat, longitude: center.lng };
+  return (
+    <MapView
+      ref={mapRef}
+      provider={PROVIDER_GOOGLE}
+      initialRegion={calculateMapRegion(center, radiusKm)}
+      customMapStyle={buildMapStyle(colors, waterColors[colorSchemeName])}
+      mapPadding={{ ...insets, left: 0, right: 0 }}
+      onMapReady={() => setIsReady(true)}
+      moveOnMarkerPress={false}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      toolbarEnabled={false}
+      style={StyleSheet.absoluteFill}
+    >
+      <Circle
+        center={centerCoordinate}
+        radius={radiusKm * 1000}
+        strokeColor={colors.brand}
+        fillColor={`${colors.brand}${CIRCLE_FILL_ALPHA_HEX}`}
+      />
+      <Marker coordinate={centerCoordinate} anchor={CENTER_ANCHOR} tappable={false}>
+        <CenterDot />
+      </Marker>
+      {pins.map((pin) => {
+        const isSelected = pin.id === selectedPinId;
+        // A marker is a bitmap of its view. The key renews it when the selection changes.
+        return <PinMarker key={`${pin.id}/${isSelected}`} pin={pin} isSelected={isSelected} onSelect={onSelectPin} />;
+      })}
+    </MapView>
+  );
+}
+
+interface PinMarkerProps {
+  pin: AreaMapPin;
+  isSelected: boolean;
+  onSelect: (pinId: string) => void;
+}
+
+function PinMarker({ pin, isSelected, onSelect }: PinMarkerProps) {
+  const [isDrawn, setIsDrawn] = useState(false);
+  return (
+    <Marker
+      accessibilityLabel={t("nearby.pin", { name: pin.name })}
+      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      anchor={CENTER_ANCHOR}
+      zIndex={isSelected ? 2 : 1}
+      // Tracking redraws the bitmap on every frame.
+      tracksViewChanges={!isDrawn}
+      onPress={() => onSelect(pin.id)}
+    >
+      <PhotoPin pin={pin} isSelected={isSelected} onDrawn={() => setIsDrawn(true)} />
+    </Marker>
+  );
+}

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { queryKeyRoots } from "@/api/query-keys";
+import type { NearbyBreeder } from "@/api/schema";
+import { unwrapResponse } from "@/api/unwrap-response";
+import { useAccount } from "@/hooks/accounts/use-account";
+import { useDeviceArea, type DeviceArea } from "@/hooks/cities/use-device-area";
+import { useApi } from "@/hooks/use-api";
+import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
+import type { Area } from "@/utils/area";
+
+interface SearchArea {
+  area: Area | null;
+  setArea: (area: Area) => void;
+  deviceArea: DeviceArea;
+}
+
+/** Starts at the area of the profile, or at the device's position if the profile has none. It never edits the profile. */
+export function useSearchArea(): SearchArea {
+  const { city, lat, lng } = useAccount();
+  const [area, setArea] = useState<Area | null>(lat === null || lng === null ? null : { city, lat, lng });
+  const deviceArea = useDeviceArea(setArea);
+  const locateDevice = useEffectEvent(deviceArea.locateDevice);
+  const hasArea = area !== null;
+
+  useEffect(() => {
+    if (!hasArea) locateDevice();
+  }, [hasArea]);
+
+  return { area, setArea, deviceArea };
+}
+
+export function useNearbyBreeders({ lat, lng }: Area, radiusKm: number): PagedQuery<NearbyBreeder> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...queryKeyRoots.breeders, "nearby", { lat, lng, radiusKm }],
+    fetchPage: (cursor) =>
+      unwrapResponse(api.GET("/nearby-breeders", { params: { query: { lat, lng, radiusKm, cursor } } })),
+  });
+}
