@@ -59,7 +59,7 @@ def set_listing_status(transaction: Transaction, *, breeder: User, listing: List
     elif status in ACTIVE_LISTING_STATUSES:
         _check_activation(transaction, breeder=breeder, animal_id=listing.animal_id)
     elif status == ListingStatus.SOLD and not listing.is_active:
-        raise ConflictError("listing_withdrawn", f"listing_id={listing.id} has status={listing.status}")
+        _check_animal_sold(transaction.session, listing=listing)
     listing.status = status
     _flush_listing(transaction, listing=listing)
 
@@ -109,6 +109,13 @@ def _check_activation(transaction: Transaction, *, breeder: User, animal_id: UUI
         code = "listing_hidden" if active_listing.hidden else "animal_already_listed"
         raise ConflictError(code, f"animal_id={animal_id} has the active listing_id={active_listing.id}")
     _check_listing_limit(transaction, breeder=breeder, added_count=1)
+
+
+def _check_animal_sold(session: Session, *, listing: Listing) -> None:
+    """A withdrawn listing becomes sold only to undo the withdrawal of a sold one."""
+    animal = session.get_one(Animal, listing.animal_id)
+    if animal.is_deleted or animal.status != AnimalStatus.SOLD:
+        raise ConflictError("listing_withdrawn", f"listing_id={listing.id} is withdrawn and its animal is not sold")
 
 
 def _check_listing_limit(transaction: Transaction, *, breeder: User, added_count: int) -> None:

@@ -65,6 +65,12 @@ def test_withdrawn_listing_cannot_be_sold(breeder):
     assert get_error(response) == (409, "listing_withdrawn")
 
 
+def test_withdrawal_of_a_sold_listing_can_be_undone(breeder):
+    listing = update_listing(breeder, create_listing(breeder, status="sold"), status="withdrawn")
+
+    assert update_listing(breeder, listing, status="sold")["status"] == "sold"
+
+
 def test_listing_follows_an_animal_edit(breeder):
     listing = create_listing(breeder, morphs=["Flame"])
 

@@ -3,11 +3,13 @@ import { View } from "react-native";
 import type { ListingSummary } from "@/api/schema";
 import { SexIcon } from "@/components/catalog/sex-icon";
 import { ListingStatusBadge } from "@/components/listings/listing-status-badge";
+import { SaveListingButton } from "@/components/listings/save-listing-button";
 import { PhotoImage } from "@/components/media/photo-image";
 import { AppText } from "@/components/ui/app-text";
 import { HStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
 import { radiusScale, spacingScale } from "@/constants/layout";
+import { useOptionalAccount } from "@/hooks/accounts/use-account";
 import { useSpeciesName } from "@/hooks/catalog/use-catalog";
 import { useOpenListing } from "@/hooks/listings/use-open-listing";
 import { createStylesHook } from "@/hooks/use-color-tokens";
@@ -27,6 +29,7 @@ export function ListingCard({ listing, isBreederHidden }: ListingCardProps) {
   const styles = useStyles();
   const currentDate = useCurrentDate();
   const openListing = useOpenListing();
+  const isOwner = useOptionalAccount()?.id === listing.breederId;
   const speciesName = useSpeciesName(listing.species, "shortName");
   const title = formatMorphTitle(listing.morphs);
   const price = formatPrice(listing.price, listing.currency);
@@ -43,37 +46,40 @@ export function ListingCard({ listing, isBreederHidden }: ListingCardProps) {
   );
 
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => openListing(listing)}>
-      <View>
-        <PhotoImage photo={listing.photo} style={styles.photo} />
-        {!isAvailable && (
-          <View style={styles.status}>
-            <ListingStatusBadge status={listing.status} />
+    <View>
+      <Touchable aria-label={accessibilityLabel} onPress={() => openListing(listing)}>
+        <View>
+          <PhotoImage photo={listing.photo} style={styles.photo} />
+          {!isAvailable && (
+            <View style={styles.status}>
+              <ListingStatusBadge status={listing.status} />
+            </View>
+          )}
+          <View style={styles.price}>
+            <AppText variant="numeric" numberOfLines={1}>
+              {price}
+            </AppText>
           </View>
-        )}
-        <View style={styles.price}>
-          <AppText variant="numeric" numberOfLines={1}>
-            {price}
-          </AppText>
         </View>
-      </View>
-      <View style={styles.text}>
-        <AppText variant="cardTitle" numberOfLines={1}>
-          {title}
-        </AppText>
-        <HStack gap="xs">
-          <SexIcon sex={listing.sex} size={13} />
-          <AppText variant="caption" numberOfLines={1} style={styles.facts}>
-            {joinWithDots(sex, formatAge(listing.hatchDate, currentDate, "short"), speciesName)}
+        <View style={styles.text}>
+          <AppText variant="cardTitle" numberOfLines={1}>
+            {title}
           </AppText>
-        </HStack>
-        {!isBreederHidden && (
-          <AppText variant="caption" color="mutedForeground" numberOfLines={1}>
-            {listing.breederName}
-          </AppText>
-        )}
-      </View>
-    </Touchable>
+          <HStack gap="xs">
+            <SexIcon sex={listing.sex} size={13} />
+            <AppText variant="caption" numberOfLines={1} style={styles.facts}>
+              {joinWithDots(sex, formatAge(listing.hatchDate, currentDate, "short"), speciesName)}
+            </AppText>
+          </HStack>
+          {!isBreederHidden && (
+            <AppText variant="caption" color="mutedForeground" numberOfLines={1}>
+              {listing.breederName}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      {!isOwner && <SaveListingButton isOnCard listingId={listing.id} />}
+    </View>
   );
 }
 

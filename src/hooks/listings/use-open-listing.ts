@@ -1,7 +1,14 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import type { ListingSummary } from "@/api/schema";
+import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
 
+/** Opens the detail screen, which shows the card's data while the rest loads. */
 export function useOpenListing(): (listing: ListingSummary) => void {
-  return (listing) => router.push(`/l/${listing.id}`);
+  const queryClient = useQueryClient();
+  return (listing) => {
+    queryClient.setQueryData(listingQueryKeys.getSummaryKey(listing.id), listing);
+    router.push(`/l/${listing.id}`);
+  };
 }

@@ -1,0 +1,1 @@
+export { OwnListingsScreen as default } from "@/components/listings/own-listings-screen";

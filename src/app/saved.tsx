@@ -1,0 +1,1 @@
+export { SavedListingsScreen as default } from "@/components/listings/saved-listings-screen";

@@ -1,0 +1,73 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/app-text";
+import { Badge } from "@/components/ui/badge";
+import { Chip } from "@/components/ui/chip";
+import { ChipGroup } from "@/components/ui/chip-group";
+import { IconCircle } from "@/components/ui/icon-circle";
+import { RowGroup } from "@/components/ui/row-group";
+import { Sheet } from "@/components/ui/sheet";
+import { HStack, VStack } from "@/components/ui/stack";
+import { spacingScale } from "@/constants/layout";
+import { useSpecies } from "@/hooks/catalog/use-catalog";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import { t } from "@/i18n";
+import { parseMorph } from "@/utils/morph-notation";
+import { explainMorph } from "@/utils/trait-explanation";
+
+const TOPICS = [
+  { topic: "looks", icon: "eye-outline" },
+  { topic: "breeding", icon: "egg-outline" },
+] as const;
+
+/** One chip for each morph. A tap explains the trait. */
+export function TraitChips({ speciesId, morphs }: { speciesId: string; morphs: readonly string[] }) {
+  const species = useSpecies(speciesId);
+  const sheet = useDisclosure();
+  const [selectedMorph, setSelectedMorph] = useState("");
+  const { kind, name, percent } = explainMorph(selectedMorph, species);
+
+  function openExplanation(morph: string): void {
+    setSelectedMorph(morph);
+    sheet.onOpen();
+  }
+
+  return (
+    <View style={styles.chips}>
+      <ChipGroup>
+        {morphs.map((morph) => (
+          <Chip
+            key={morph}
+            label={morph}
+            accessibilityLabel={t("listings.trait.explain", { morph })}
+            variant={parseMorph(morph).isHet ? "outlined" : "tinted"}
+            trailingIcon="information-circle-outline"
+            onPress={() => openExplanation(morph)}
+          />
+        ))}
+      </ChipGroup>
+      <Sheet {...sheet} title={selectedMorph} accessory={<Badge label={t(`listings.trait.${kind}.label`)} />}>
+        <RowGroup>
+          {TOPICS.map(({ topic, icon }) => (
+            <HStack key={topic} accessible gap="md" align="flex-start" style={styles.topic}>
+              <IconCircle icon={icon} size={34} />
+              <VStack isFlexible gap="xs">
+                <AppText variant="overline" color="mutedForeground">
+                  {t(`listings.trait.${topic}`)}
+                </AppText>
+                <AppText>{t(`listings.trait.${kind}.${topic}`, { name, percent })}</AppText>
+              </VStack>
+            </HStack>
+          ))}
+        </RowGroup>
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Offsets the padding of the chips' touch targets.
+  chips: { marginVertical: -spacingScale.xs },
+  topic: { paddingVertical: spacingScale.lg },
+});

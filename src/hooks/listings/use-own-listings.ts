@@ -1,0 +1,22 @@
+import type { ListingStatus, ListingSummary } from "@/api/schema";
+import { unwrapResponse } from "@/api/unwrap-response";
+import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
+import { useApi } from "@/hooks/use-api";
+import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
+import { deviceLocale } from "@/utils/locale";
+
+const FALLBACK_CURRENCY = "USD";
+
+export function useOwnListings(filter: { status?: ListingStatus; animalId?: string } = {}): PagedQuery<ListingSummary> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...listingQueryKeys.own, filter],
+    fetchPage: (cursor) => unwrapResponse(api.GET("/me/listings", { params: { query: { ...filter, cursor } } })),
+  });
+}
+
+/** Returns the currency of the user's newest listing, else that of the device, and undefined while it is loading. */
+export function useDefaultCurrency(): string | undefined {
+  const { data: listings, isFetched } = useOwnListings();
+  return isFetched ? (listings?.[0]?.currency ?? deviceLocale.currencyCode ?? FALLBACK_CURRENCY) : undefined;
+}
