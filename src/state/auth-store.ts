@@ -5,12 +5,16 @@ import type { Account, SignInResult } from "@/api/schema";
 import type { TokenStore } from "@/services/types";
 import { deviceStorage } from "@/state/storage";
 
+/** Why a sign-in by code is followed by the choice of a new password. */
+export type PasswordPrompt = "forgotten" | "revoked";
+
 interface AuthState {
   token: string | null;
   account: Account | null;
+  passwordPrompt: PasswordPrompt | null;
 }
 
-const SIGNED_OUT_STATE: AuthState = { token: null, account: null };
+const SIGNED_OUT_STATE: AuthState = { token: null, account: null, passwordPrompt: null };
 
 export const useAuthStore = create<AuthState>()(
   persist(() => SIGNED_OUT_STATE, {
@@ -28,9 +32,17 @@ export function restoreAuthSession(tokenStore: TokenStore): void {
   useAuthStore.setState(({ account }) => (token && account ? { token, account } : SIGNED_OUT_STATE));
 }
 
-export function startAuthSession(tokenStore: TokenStore, { token, user }: SignInResult): void {
+export function startAuthSession(
+  tokenStore: TokenStore,
+  { token, user }: SignInResult,
+  passwordPrompt: PasswordPrompt | null = null,
+): void {
   tokenStore.setToken(token);
-  useAuthStore.setState({ token, account: user });
+  useAuthStore.setState({ token, account: user, passwordPrompt });
+}
+
+export function dismissPasswordPrompt(): void {
+  useAuthStore.setState({ passwordPrompt: null });
 }
 
 /** Leaves the user's queue and drafts on the device; `deleteUserState` removes them. */

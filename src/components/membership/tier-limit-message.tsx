@@ -6,8 +6,8 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { VStack } from "@/components/ui/stack";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { t } from "@/i18n";
+import { describeMembershipReason } from "@/utils/membership/membership-text";
 import { openMembership } from "@/utils/membership/open-membership";
-import { describeMembershipReason } from "@/utils/membership/reason-text";
 import { isQuotaKind, type MembershipReason } from "@/utils/membership/tier-limits";
 
 interface TierLimitMessageProps {

@@ -34,9 +34,14 @@ export function isActionAllowed(reason: MembershipReason, limits: TierLimits, us
   return limit === null || count < limit;
 }
 
-/** Returns the lowest higher tier that allows the action of `reason`, or the current tier if none does. */
-export function recommendTier(tiers: TierDescription[], account: Account, reason?: MembershipReason): Tier {
-  const higherTiers = tiers.slice(tiers.findIndex(({ tier }) => tier === account.tier) + 1);
-  const match = higherTiers.find(({ limits }) => !reason || isActionAllowed(reason, limits, account.usage));
-  return match?.tier ?? account.tier;
+/** Returns the cheapest upgrade that allows the action of `reason`. */
+export function recommendTier(
+  tiers: TierDescription[],
+  account: Account,
+  reason?: MembershipReason,
+): Exclude<Tier, "free"> {
+  const isPlusSufficient = tiers.some(
+    ({ tier, limits }) => tier === "plus" && (!reason || isActionAllowed(reason, limits, account.usage)),
+  );
+  return account.tier === "free" && isPlusSufficient ? "plus" : "pro";
 }

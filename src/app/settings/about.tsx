@@ -1,0 +1,1 @@
+export { AppInfoScreen as default } from "@/components/accounts/settings/app-info-screen";
