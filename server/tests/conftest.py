@@ -3,15 +3,20 @@ from datetime import UTC, datetime
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
+from typer.testing import CliRunner
 
 from dev.application import create_dev_settings
 from dev.databases import delete_user_data, open_scratch_database
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.fakes import FakeClock, RecordingPushSender, TerminalMailer
+from lamella import production
 from lamella.application import create_app
+from lamella.cli import cli
 from lamella.core.migrations import upgrade_database
 from lamella.core.rate_limiter import RateLimiter
 from lamella.core.services import Services
+from tests.support.editor_tool import open_editor_tool
+from tests.support.posts import create_editor
 from tests.support.users import create_breeder, create_keeper
 
 START_TIME = datetime(2026, 6, 15, 12, tzinfo=UTC)
@@ -84,3 +89,22 @@ def keeper(client):
 @pytest.fixture
 def breeder(client):
     return create_breeder(client)
+
+
+@pytest.fixture
+def editor(client):
+    return create_editor(client)
+
+
+@pytest.fixture
+def editor_tool(client, editor):
+    """The web tool, with `editor` signed in."""
+    return open_editor_tool(client, editor)
+
+
+@pytest.fixture
+def run_command(runtime, monkeypatch):
+    """Run `lamella` with the test's database and clock."""
+    monkeypatch.setattr(production, "load_settings", lambda: runtime.settings)
+    monkeypatch.setattr(production, "create_production_services", lambda _settings: runtime.services)
+    return lambda *arguments: CliRunner().invoke(cli, arguments)

@@ -23,10 +23,16 @@ _USER_BY_AUTH_SESSION = (
 )
 
 
-def issue_token(transaction: Transaction, *, user_id: UUID, allows_password_reset: bool = False) -> str:
+def issue_token(
+    transaction: Transaction,
+    *,
+    user_id: UUID,
+    allows_password_reset: bool = False,
+    lifetime: timedelta = TOKEN_LIFETIME,
+) -> str:
     auth_session = AuthSession(
         user_id=user_id,
-        expires_at=transaction.now + TOKEN_LIFETIME,
+        expires_at=transaction.now + lifetime,
         password_reset_expires_at=transaction.now + PASSWORD_RESET_WINDOW if allows_password_reset else None,
     )
     transaction.session.add(auth_session)

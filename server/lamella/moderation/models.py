@@ -44,8 +44,8 @@ class ModerationCase(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=generate_id)
     target_type: Mapped[ReportTargetType]
+    # No foreign key, because the table depends on `target_type`. A case outlives its item.
     target_id: Mapped[UUID]
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("user.id", ondelete="CASCADE"), index=True)
     status: Mapped[CaseStatus] = mapped_column(default=CaseStatus.OPEN)
     status_changed_at: Mapped[datetime]
 

@@ -9,20 +9,20 @@ from lamella.core.errors import ConflictError, InvalidInputError, NotFoundError
 from lamella.core.runtime import Transaction
 from lamella.moderation.models import CaseStatus, ModerationCase, Report
 from lamella.moderation.schemas import OpenCaseLookup, ReportCreate, ReportTarget
-from lamella.moderation.targets import find_target_owner_id
+from lamella.moderation.targets import find_reportable_item
 
 
 def create_report(transaction: Transaction, *, reporter_id: UUID, values: ReportCreate) -> None:
     """Add a report to the case of its target. A new reporter reopens a dismissed case; a repeat changes nothing."""
     session, runtime = transaction.session, transaction.runtime
     runtime.rate_limiter.check_rate(runtime.settings.rate_limits.report, action="report", subject=reporter_id)
-    owner_id = find_target_owner_id(session, target=values, reporter_id=reporter_id)
-    if owner_id is None:
+    item = find_reportable_item(session, target_type=values.target_type, target_id=values.target_id)
+    if item is None or not item.is_visible_to(reporter_id):
         raise NotFoundError("report_target_not_found", f"{values.target_type} target_id={values.target_id} not found")
-    if owner_id == reporter_id:
+    if item.owner_id == reporter_id:
         raise InvalidInputError("own_content_report", f"reporter_id={reporter_id} owns target_id={values.target_id}")
 
-    case = _lock_or_create_case(transaction, target=values, owner_id=owner_id)
+    case = _lock_or_create_case(transaction, target=values)
     if session.scalar(select(Report.id).filter_by(case_id=case.id, reporter_id=reporter_id)):
         return
     session.add(Report(case_id=case.id, reporter_id=reporter_id, reason=values.reason, details=values.details))
@@ -63,12 +63,12 @@ def grant_editor(session: Session, *, email: str) -> None:
     user.is_editor = True
 
 
-def _lock_or_create_case(transaction: Transaction, *, target: ReportTarget, owner_id: UUID) -> ModerationCase:
+def _lock_or_create_case(transaction: Transaction, *, target: ReportTarget) -> ModerationCase:
     key = {"target_type": target.target_type, "target_id": target.target_id}
     # The update changes nothing. It locks the existing row, which serializes concurrent reports of one item.
     transaction.session.execute(
         insert(ModerationCase)
-        .values(**key, owner_id=owner_id, status_changed_at=transaction.now)
-        .on_duplicate_key_update(owner_id=owner_id)
+        .values(**key, status_changed_at=transaction.now)
+        .on_duplicate_key_update(id=ModerationCase.id)
     )
     return transaction.session.scalars(select(ModerationCase).filter_by(**key)).one()

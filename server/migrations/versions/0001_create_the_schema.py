@@ -39,6 +39,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_city_name_initial_score"), "city_name", ["initial", "score"], unique=False)
     op.create_table(
+        "moderation_case",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "review",
+                "listing",
+                "message",
+                "user",
+                name="reporttargettype",
+                native_enum=False,
+                length=24,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "hidden", "dismissed", name="casestatus", native_enum=False, length=24),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", database.UtcDateTime(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("target_type", "target_id", name=op.f("uq_moderation_case_target_type_target_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index("ix_moderation_case_queue", "moderation_case", ["status", "status_changed_at", "id"], unique=False)
+    op.create_table(
         "one_time_code",
         sa.Column("email", sa.String(length=254, collation="utf8mb4_bin"), nullable=False),
         sa.Column("code_hash", sa.String(length=64), nullable=False),
@@ -198,42 +229,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_egg_owner_id_revision"), "egg", ["owner_id", "revision"], unique=False)
     op.create_index(op.f("ix_egg_status_expected_hatch"), "egg", ["status", "expected_hatch"], unique=False)
     op.create_table(
-        "moderation_case",
-        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column(
-            "target_type",
-            sa.Enum(
-                "post",
-                "comment",
-                "review",
-                "listing",
-                "message",
-                "user",
-                name="reporttargettype",
-                native_enum=False,
-                length=24,
-            ),
-            nullable=False,
-        ),
-        sa.Column("target_id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column(
-            "status",
-            sa.Enum("open", "hidden", "dismissed", name="casestatus", native_enum=False, length=24),
-            nullable=False,
-        ),
-        sa.Column("status_changed_at", database.UtcDateTime(fsp=6), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["owner_id"], ["user.id"], name=op.f("fk_moderation_case_owner_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("target_type", "target_id", name=op.f("uq_moderation_case_target_type_target_id")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(op.f("ix_moderation_case_owner_id"), "moderation_case", ["owner_id"], unique=False)
-    op.create_index("ix_moderation_case_queue", "moderation_case", ["status", "status_changed_at", "id"], unique=False)
-    op.create_table(
         "notification",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),
@@ -331,6 +326,37 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
+    op.create_table(
+        "report",
+        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("case_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("reporter_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "animal_welfare",
+                "harassment",
+                "misleading",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=24,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_case.id"], name=op.f("fk_report_case_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["user.id"], name=op.f("fk_report_reporter_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
     op.create_table(
         "review",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
@@ -517,37 +543,6 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_post_like_user_id"), "post_like", ["user_id"], unique=False)
-    op.create_table(
-        "report",
-        sa.Column("id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column("case_id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column("reporter_id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column(
-            "reason",
-            sa.Enum(
-                "scam",
-                "animal_welfare",
-                "harassment",
-                "misleading",
-                "spam",
-                "other",
-                name="reportreason",
-                native_enum=False,
-                length=24,
-            ),
-            nullable=False,
-        ),
-        sa.Column("details", sa.Text(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["case_id"], ["moderation_case.id"], name=op.f("fk_report_case_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["reporter_id"], ["user.id"], name=op.f("fk_report_reporter_id"), ondelete="CASCADE"),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("case_id", "reporter_id", name=op.f("uq_report_case_id_reporter_id")),
-        mysql_charset="utf8mb4",
-        mysql_collate="utf8mb4_unicode_520_ci",
-    )
-    op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
     op.create_table(
         "socket_connection",
         sa.Column("socket_id", sa.String(length=64, collation="utf8mb4_bin"), nullable=False),

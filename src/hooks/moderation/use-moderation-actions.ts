@@ -32,14 +32,14 @@ function useHideAction(target: ReportTarget): ModerationAction | false {
   const { confirmAction } = useServices();
   const isEditor = useOptionalAccount()?.isEditor === true;
   const { data: openCase } = useQuery({
-    queryKey: [...queryKeyRoots.posts, "case", target],
+    queryKey: [...queryKeyRoots.moderation, target],
     queryFn: () => unwrapResponse(api.GET("/moderation/open-case", { params: { query: target } })),
     enabled: isEditor && target.targetId !== "",
     staleTime: 0,
   });
   const hideMutation = useMutation({
     mutationFn: (caseId: string) =>
-      unwrapResponse(api.POST("/moderation/cases/{case_id}/hide", { params: { path: { case_id: caseId } } })),
+      unwrapResponse(api.POST("/moderation/cases/{id}/hide", { params: { path: { id: caseId } } })),
     onSuccess: () => {
       showToast({ text: t("moderation.hidden") });
       // A hidden user disappears from the reads of every feature.

@@ -50,7 +50,7 @@ export function useReportForm(target: ReportTarget, onSent: () => void): ReportF
     onSaved: () => {
       onSent();
       showToast({ text: t("moderation.sent") });
-      void queryClient.invalidateQueries({ queryKey: queryKeyRoots.posts });
+      void queryClient.invalidateQueries({ queryKey: queryKeyRoots.moderation });
     },
   });
 

@@ -1,0 +1,103 @@
+"""Stories and column articles as editors manage them. Any editor can change any of them."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session, defer
+
+from lamella.core.pagination import PageParameters, split_page
+from lamella.core.runtime import Transaction
+from lamella.core.time_pagination import select_latest_page
+from lamella.media.models import StoredPhoto, Upload
+from lamella.notifications.service import delete_notifications
+from lamella.posts.models import Post, PostKind, StoryBroadcast
+from lamella.posts.visibility import PostNotFoundError
+
+WORDS_PER_MINUTE = 200
+
+StorySection = Literal["story", "column", "drafts"]
+
+
+@dataclass(frozen=True)
+class StoryContent:
+    kind: PostKind
+    title: str
+    summary: str
+    body: str
+    cover: StoredPhoto | None = None
+    featured_breeder_id: UUID | None = None
+
+
+def save_story(transaction: Transaction, *, story_id: UUID, editor_id: UUID, content: StoryContent) -> Post:
+    """Store `content` under `story_id`, as a draft if the id is new, and return the locked row."""
+    session = transaction.session
+    empty_draft = insert(Post).values(
+        id=story_id,
+        author_id=editor_id,
+        kind=content.kind,
+        body="",
+        published_at=transaction.now,
+        is_draft=True,
+        was_ever_published=False,
+    )
+    session.execute(empty_draft.on_duplicate_key_update(id=Post.id))
+    story = _lock_story(session, story_id=story_id)
+    story.kind = content.kind
+    story.title = content.title
+    story.summary = content.summary
+    story.body = content.body
+    story.reading_minutes = math.ceil(len(content.body.split()) / WORDS_PER_MINUTE)
+    story.featured_breeder_id = content.featured_breeder_id
+    story.photos = [content.cover] if content.cover else []
+    if content.cover:
+        # The cover must not be deleted with the account of another editor who uploaded it.
+        session.execute(update(Upload).filter_by(key=content.cover["key"]).values(owner_id=story.author_id))
+    session.flush()
+    return story
+
+
+def _lock_story(session: Session, *, story_id: UUID) -> Post:
+    story = session.get(Post, story_id, with_for_update=True, populate_existing=True)
+    if story is None or story.kind == PostKind.LOUNGE:
+        raise PostNotFoundError(story_id)
+    return story
+
+
+def publish_story(transaction: Transaction, *, story: Post) -> None:
+    """Show the locked `story` in the app. Only its first publication dates it and queues its notifications."""
+    story.is_draft = False
+    if story.was_ever_published:
+        return
+    story.was_ever_published = True
+    story.published_at = transaction.now
+    if story.kind == PostKind.STORY:
+        transaction.session.add(StoryBroadcast(post_id=story.id))
+
+
+def unpublish_story(session: Session, *, story: Post) -> None:
+    story.is_draft = True
+    delete_notifications(session, subject_id=story.id)
+
+
+def delete_story(session: Session, *, story_id: UUID) -> None:
+    session.delete(_lock_story(session, story_id=story_id))
+    delete_notifications(session, subject_id=story_id)
+
+
+def list_editable_stories(
+    session: Session, *, section: StorySection, page: PageParameters
+) -> tuple[Sequence[Post], str | None]:
+    """Return a page of the drafts of both kinds or the published posts of one kind, and its next cursor."""
+    kinds = [PostKind.STORY, PostKind.COLUMN] if section == "drafts" else [PostKind(section)]
+    stories = select(Post).where(Post.kind.in_(kinds), Post.is_draft == (section == "drafts")).options(defer(Post.body))
+    rows = session.scalars(select_latest_page(stories, Post.published_at, Post.id, page)).all()
+    return split_page(rows, limit=page.limit, get_sort_key=lambda story: (story.published_at, story.id))
+
+
+def find_story(session: Session, *, story_id: UUID) -> Post | None:
+    return session.scalar(select(Post).where(Post.id == story_id, Post.kind != PostKind.LOUNGE))
