@@ -1,6 +1,5 @@
-import { TabScreen } from "@/components/ui/screen";
-import { t } from "@/i18n";
+import { LoungeScreen } from "@/components/posts/lounge-screen";
 
-export default function TabRoute() {
-  return <TabScreen title={t("common.tabs.lounge")}>{null}</TabScreen>;
+export default function LoungeRoute() {
+  return <LoungeScreen />;
 }

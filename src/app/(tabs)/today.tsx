@@ -1,6 +1,5 @@
-import { TabScreen } from "@/components/ui/screen";
-import { t } from "@/i18n";
+import { TodayScreen } from "@/components/posts/today-screen";
 
-export default function TabRoute() {
-  return <TabScreen title={t("common.tabs.today")}>{null}</TabScreen>;
+export default function TodayRoute() {
+  return <TodayScreen />;
 }

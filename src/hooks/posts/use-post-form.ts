@@ -1,0 +1,68 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { z } from "zod";
+
+import { unwrapResponse } from "@/api/unwrap-response";
+import type { PhotoDraft } from "@/api/upload-photo";
+import { MAX_DESCRIPTION_LENGTH } from "@/constants/input-limits";
+import { useEditorForm, type EditorForm } from "@/hooks/forms/use-editor-form";
+import { useResolvePhoto } from "@/hooks/media/use-photo-upload";
+import { useRequestPushPermission } from "@/hooks/notifications/use-push-permission";
+import { postKeys, prependCachedItem } from "@/hooks/posts/post-cache";
+import { useApi } from "@/hooks/use-api";
+import { t } from "@/i18n";
+import { showToast } from "@/state/toast";
+
+export const MAX_POST_PHOTO_COUNT = 6;
+
+const postSchema = z
+  .object({
+    id: z.string(),
+    body: z
+      .string()
+      .trim()
+      .max(MAX_DESCRIPTION_LENGTH, t("common.validation.tooLong", { max: MAX_DESCRIPTION_LENGTH })),
+    photos: z.array(z.custom<PhotoDraft>()),
+  })
+  .refine(({ body, photos }) => body !== "" || photos.length > 0, {
+    path: ["body"],
+    error: t("posts.compose.contentRequired"),
+  });
+
+export function usePostForm(): EditorForm<z.input<typeof postSchema>> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const resolvePhoto = useResolvePhoto();
+  const requestPushPermission = useRequestPushPermission();
+  const editor = useEditorForm({
+    draftName: "post/new",
+    schema: postSchema,
+    defaultValues: { id: "", body: "", photos: [] },
+    saveValues: async ({ id, body, photos }) => {
+      const photoUrls = (await Promise.all(photos.map(resolvePhoto))).map((photo) => photo.url);
+      return unwrapResponse(api.POST("/posts", { body: { id, body, photoUrls } }));
+    },
+    onSaved: (post) => {
+      prependCachedItem(queryClient, postKeys.lounge, post);
+      router.dismissTo("/lounge");
+      showToast({ text: t("posts.compose.posted") });
+      void requestPushPermission();
+    },
+  });
+
+  // Each version of the draft has its own id: a retry is stored once, and an edited draft is never taken for a retry.
+  const { subscribe, setValue } = editor.form;
+  useEffect(
+    () =>
+      subscribe({
+        name: ["body", "photos"],
+        formState: { values: true },
+        callback: () => setValue("id", randomUUID()),
+      }),
+    [setValue, subscribe],
+  );
+
+  return editor;
+}
