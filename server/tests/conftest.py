@@ -1,3 +1,4 @@
+from contextlib import ExitStack, closing
 from datetime import UTC, datetime
 
 import hypothesis
@@ -17,6 +18,7 @@ from lamella.core.rate_limiter import RateLimiter
 from lamella.core.services import Services
 from tests.support.editor_tool import open_editor_tool
 from tests.support.posts import create_editor
+from tests.support.sockets import SocketClient, serve_on_free_port
 from tests.support.users import create_breeder, create_keeper
 
 START_TIME = datetime(2026, 6, 15, 12, tzinfo=UTC)
@@ -108,3 +110,16 @@ def run_command(runtime, monkeypatch):
     monkeypatch.setattr(production, "load_settings", lambda: runtime.settings)
     monkeypatch.setattr(production, "create_production_services", lambda _settings: runtime.services)
     return lambda *arguments: CliRunner().invoke(cli, arguments)
+
+
+@pytest.fixture(scope="session")
+def live_url(session_client):
+    with serve_on_free_port(session_client) as url:
+        yield url
+
+
+@pytest.fixture
+def open_socket(live_url, runtime):
+    """Return the function that connects a SocketClient with a token. The sockets close when the test ends."""
+    with ExitStack() as stack:
+        yield lambda token, url=live_url: stack.enter_context(closing(SocketClient(url, token)))

@@ -36,6 +36,10 @@ class PageParameters(ApiModel):
 PageQuery = Annotated[PageParameters, Query()]
 
 
+def encode_cursor(sort_key: object) -> str:
+    return base64.urlsafe_b64encode(to_json(sort_key)).decode()
+
+
 def decode_cursor(cursor: str, key_type: TypeAdapter[KeyT]) -> KeyT:
     try:
         return key_type.validate_json(base64.urlsafe_b64decode(cursor))
@@ -56,4 +60,4 @@ def split_page(
     """Return the page and its next cursor. `rows` comes from a query with LIMIT `limit + 1`."""
     if len(rows) <= limit:
         return rows, None
-    return rows[:limit], base64.urlsafe_b64encode(to_json(get_sort_key(rows[limit - 1]))).decode()
+    return rows[:limit], encode_cursor(get_sort_key(rows[limit - 1]))
