@@ -11,6 +11,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Circle: "Circle", Marker: "Marker" }));
 // Under Jest, MMKV keeps its values in memory and never calls Nitro.
 jest.mock("react-native-nitro-modules", () => ({}));
+// Tests pass the fake Push. Under Jest the real module warns about Expo Go on import.
+jest.mock("expo-notifications", () => ({}));
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [
