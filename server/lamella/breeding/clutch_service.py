@@ -64,7 +64,8 @@ def _list_eggs(edit: RecordEdit, *, clutch_id: UUID) -> list[Egg]:
 
 
 def _add_missing_eggs(edit: RecordEdit, *, clutch: Clutch, eggs: list[Egg], egg_ids: list[UUID]) -> None:
-    used_ids = {egg.id for egg in eggs}
+    # Includes tombstones: `egg_ids` can list an egg that another device has removed.
+    used_ids = set(edit.session.scalars(select(Egg.id).where(Egg.clutch_id == clutch.id)))
     used_indexes = {egg.index for egg in eggs}
     new_ids = [egg_id for egg_id in dict.fromkeys(egg_ids) if egg_id not in used_ids]
     check_ids_unused(edit, new_ids)

@@ -63,6 +63,15 @@ def test_raising_egg_count_adds_egg_with_given_id(breeder):
     assert list_egg_values(breeder, "id") == egg_ids
 
 
+def test_raising_egg_count_skips_id_of_egg_that_another_device_removed(breeder):
+    clutch = create_clutch(breeder)
+    patch_clutch(breeder, clutch["id"], eggCount=1)
+
+    patch_clutch(breeder, clutch["id"], eggCount=3, eggIds=[*clutch["eggIds"], str(uuid4())])
+
+    assert list_egg_values(breeder, "index") == [1, 2, 3]
+
+
 def test_lowering_egg_count_keeps_hatched_egg(breeder):
     clutch = create_clutch(breeder, eggCount=3)
     patch_egg(breeder, clutch["eggIds"][2], status="hatched")

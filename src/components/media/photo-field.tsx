@@ -19,12 +19,15 @@ import { usePhotoPicker } from "@/hooks/media/use-photo-picker";
 import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
+import { useConnectionStore } from "@/state/connection-store";
 
 interface PhotoFieldProps<Values extends FieldValues, Output> extends FieldBinding<Values, Output, PhotoDraft[]> {
   label?: string;
   hint?: string;
   maxCount: number;
   shape?: "square" | "circle" | "wide";
+  /** The form saves to a queue that uploads later, so an upload that fails offline is no error. */
+  isSavedOffline?: boolean;
 }
 
 /** The photo picker of every form. A save passes each photo of the value to `useResolvePhoto`. */
@@ -35,6 +38,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   hint,
   maxCount,
   shape = "square",
+  isSavedOffline,
 }: PhotoFieldProps<Values, Output>) {
   const styles = useStyles();
   const colors = useColorTokens();
@@ -47,6 +51,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   const sourceSheet = useDisclosure();
   const actionsSheet = useDisclosure();
   const [selectedIndex, setSelectedIndex] = useState(0);
+  const isUploadDeferred = useConnectionStore((state) => isSavedOffline && !state.isOnline);
 
   function openActions(index: number): void {
     setSelectedIndex(index);
@@ -71,7 +76,7 @@ export function PhotoField<Values extends FieldValues, Output>({
                   <Badge label={t("media.cover")} />
                 </View>
               )}
-              {isLocalPhoto(photo) && <UploadOverlay photo={photo} />}
+              {isLocalPhoto(photo) && !isUploadDeferred && <UploadOverlay photo={photo} />}
             </View>
           ))}
           {photos.length < maxCount && (

@@ -18,9 +18,13 @@ function selectVisibleRecords(confirmedRecords: BreedingRecords, mutations: Date
   return records;
 }
 
+export function useConfirmedRecords(): BreedingRecords {
+  return useStore(getConfirmedRecordStore(useAccount().id), (state) => state.records);
+}
+
 /** Returns the confirmed records with the queue applied. The object stays the same until a record changes. */
 export function useBreedingRecords(): BreedingRecords {
-  const confirmedRecords = useStore(getConfirmedRecordStore(useAccount().id), (state) => state.records);
+  const confirmedRecords = useConfirmedRecords();
   const mutations = useQueueEntries().map((entry) => entry.mutation);
   return selectVisibleRecords(confirmedRecords, mutations);
 }

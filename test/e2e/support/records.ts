@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import type {
   AnimalCreate,
   AnimalRecord,
+  AnimalUpdate,
   ClutchCreate,
   ClutchRecord,
   EggRecord,
@@ -22,6 +23,19 @@ function buildEditRequest<const Fields>(fields: Fields, id: string = randomUUID(
 export function seedAnimal(breeder: TestUser, fields: Partial<AnimalCreate> = {}): Promise<AnimalRecord> {
   const request = buildEditRequest({ name: "Juniper", species: "crested_gecko", sex: "female", ...fields });
   return unwrapResponse(breeder.api.PUT("/animals/{id}", request));
+}
+
+export function seedAnimals(breeder: TestUser, animalCount: number): Promise<AnimalRecord[]> {
+  const names = Array.from({ length: animalCount }, (_, index) => `Gecko ${index + 1}`);
+  return Promise.all(names.map((name) => seedAnimal(breeder, { name })));
+}
+
+export function patchAnimal(
+  breeder: TestUser,
+  animalId: string,
+  fields: Omit<AnimalUpdate, "updatedAt">,
+): Promise<AnimalRecord> {
+  return unwrapResponse(breeder.api.PATCH("/animals/{id}", buildEditRequest(fields, animalId)));
 }
 
 /** A partner that `fields` omits is created: the male Atlas and the female Pearl. */

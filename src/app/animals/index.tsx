@@ -1,0 +1,1 @@
+export { AnimalListScreen as default } from "@/components/breeding/animal-list-screen";

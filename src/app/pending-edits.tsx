@@ -1,0 +1,1 @@
+export { PendingEditsScreen as default } from "@/components/breeding/pending-edits-screen";

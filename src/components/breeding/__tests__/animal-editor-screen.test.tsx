@@ -1,0 +1,79 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { AnimalEditorScreen, ExistingAnimalEditorScreen } from "@/components/breeding/animal-editor-screen";
+import { buildAnimal, buildPairWithClutch, listQueuedMutations, preloadRecords } from "@/test/factories/records";
+import { renderWithProviders } from "@/test/render";
+
+function pressControl(role: "button" | "radio" | "checkbox", name: string | RegExp): Promise<unknown> {
+  return fireEvent.press(screen.getByRole(role, { name }));
+}
+
+async function expectSavedValues(values: object): Promise<void> {
+  await waitFor(() => expect(listQueuedMutations()).toEqual([expect.objectContaining({ values })]));
+}
+
+it("requires a name", async () => {
+  await renderWithProviders(<AnimalEditorScreen />);
+
+  await pressControl("button", "Add to collection");
+
+  expect(await screen.findByText("Give this animal a name or an ID.")).toBeOnTheScreen();
+});
+
+it("saves a possible het in breeders' notation, and no unchanged field", async () => {
+  preloadRecords({ animals: [buildAnimal()] });
+  await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
+
+  await pressControl("button", "Add morph");
+  await pressControl("checkbox", /^Axanthic/);
+  await pressControl("radio", "66% het");
+  await pressControl("button", "Done");
+  await pressControl("button", "Save");
+
+  await expectSavedValues({ morphs: ["66% het Axanthic"] });
+});
+
+it("saves a trait that the catalogue lacks", async () => {
+  preloadRecords({ animals: [buildAnimal()] });
+  await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
+
+  await pressControl("button", "Add morph");
+  await fireEvent.changeText(screen.getByLabelText("Search or type your own"), "Moon Dust");
+  await pressControl("button", /^Add “Moon Dust”/);
+  await pressControl("button", "Done");
+  await pressControl("button", "Save");
+
+  await expectSavedValues({ morphs: ["Moon Dust"] });
+});
+
+it("replaces a linked dam with an external one", async () => {
+  preloadRecords({ animals: [buildAnimal({ id: "pearl", name: "Pearl" }), buildAnimal({ damId: "pearl" })] });
+  await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
+
+  await pressControl("button", "Pearl, Dam");
+  await fireEvent.changeText(screen.getByLabelText("Name, morph or species"), "Luna");
+  await pressControl("button", /^Use “Luna”/);
+  await pressControl("button", "Save");
+
+  await expectSavedValues({ damId: null, externalDam: "Luna" });
+});
+
+it("rejects a daughter as the dam", async () => {
+  preloadRecords({ animals: [buildAnimal({ id: "pearl", name: "Pearl" }), buildAnimal({ damId: "pearl" })] });
+  await renderWithProviders(<ExistingAnimalEditorScreen animalId="pearl" />);
+
+  await pressControl("button", "Choose dam");
+  await pressControl("radio", /^Juniper/);
+
+  expect(await screen.findByText(/can’t be its own ancestor/)).toBeOnTheScreen();
+});
+
+it("names the pairing that a sex change contradicts", async () => {
+  preloadRecords(buildPairWithClutch());
+  await renderWithProviders(<ExistingAnimalEditorScreen animalId="atlas" />);
+
+  await pressControl("radio", "Female");
+  await pressControl("button", "Save");
+
+  expect(await screen.findByText(/paired with Pearl in 2026/)).toBeOnTheScreen();
+});

@@ -1,0 +1,87 @@
+import { router } from "expo-router";
+
+import type { ListingSummary } from "@/api/schema";
+import { AnimalMenuSheet } from "@/components/breeding/animal-menu-sheet";
+import { AnimalOverview } from "@/components/breeding/animal-overview";
+import { AnimalPairingsSection } from "@/components/breeding/animal-pairings-section";
+import { MissingAnimalScreen } from "@/components/breeding/missing-animal-screen";
+import { OffspringSection } from "@/components/breeding/offspring-section";
+import { PedigreeSection } from "@/components/breeding/pedigree-section";
+import { PhotoCarousel } from "@/components/media/photo-carousel";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { HeroScreen } from "@/components/ui/hero-screen";
+import { IconButton } from "@/components/ui/icon-button";
+import { useActiveListing } from "@/hooks/breeding/use-active-listing";
+import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { useRecordActions } from "@/hooks/breeding/use-record-actions";
+import { useRecordsQuery } from "@/hooks/breeding/use-records-query";
+import { useDeletableRecord } from "@/hooks/season/use-deletable-record";
+import { useDisclosure } from "@/hooks/use-disclosure";
+import { t } from "@/i18n";
+import { describeAnimalDeletion } from "@/utils/breeding/record-text";
+import type { LocalAnimal } from "@/utils/breeding/record-types";
+
+export function AnimalRecordScreen({ animalId }: { animalId: string }) {
+  const records = useBreedingRecords();
+  const listing = useActiveListing(animalId);
+  const { deleteAnimal } = useRecordActions();
+  const { record: animal, confirmDeletion } = useDeletableRecord({
+    record: records.animals.get(animalId),
+    describeDeletion: (record) => describeAnimalDeletion(records, record, listing !== undefined),
+    deleteRecord: deleteAnimal,
+  });
+
+  if (!animal) return <MissingAnimalScreen />;
+  return <AnimalProfile animal={animal} listing={listing} onDelete={confirmDeletion} />;
+}
+
+interface AnimalProfileProps {
+  animal: LocalAnimal;
+  listing: ListingSummary | undefined;
+  onDelete: () => void;
+}
+
+function AnimalProfile({ animal, listing, onDelete }: AnimalProfileProps) {
+  const { refreshRecords } = useRecordsQuery();
+  const menuSheet = useDisclosure();
+  const { id } = animal;
+
+  const actions = (
+    <>
+      <IconButton icon="create-outline" label={t("common.edit")} onPress={() => router.push(`/animals/${id}/edit`)} />
+      <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={menuSheet.onOpen} />
+    </>
+  );
+  const listingAction = listing
+    ? { label: t("breeding.detail.viewListing"), onPress: () => router.push(`/l/${listing.id}`) }
+    : { label: t("breeding.detail.listForSale"), onPress: () => router.push(`/listings/new?animalId=${id}`) };
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t("breeding.detail.label")}
+        onPress={() => router.push(`/labels?animalIds=${id}`)}
+      />
+      {animal.status === "active" && <Button {...listingAction} />}
+    </ButtonRow>
+  );
+
+  return (
+    <HeroScreen
+      isOverlapping
+      title={animal.name}
+      hero={<PhotoCarousel photos={animal.photos} />}
+      actions={actions}
+      footer={footer}
+      onRefresh={refreshRecords}
+    >
+      <AnimalOverview animal={animal} listing={listing} />
+      <PedigreeSection animal={animal} />
+      <AnimalPairingsSection animal={animal} />
+      <OffspringSection animalId={id} />
+      <AnimalMenuSheet {...menuSheet} animal={animal} hasActiveListing={listing !== undefined} onDelete={onDelete} />
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import { ApiError } from "@/api/api-error";
+import { useAuthStore } from "@/state/auth-store";
+import { getConfirmedRecordStore } from "@/state/breeding/confirmed-records";
+import { enqueueMutation, getRecordQueue } from "@/state/breeding/record-queue";
+import { pullRecordChanges, replayQueue } from "@/state/breeding/record-sync";
+import { deviceStorage, listUserStorageKeys } from "@/state/storage";
+import { deleteUserState } from "@/state/user-store";
+import { buildAccount } from "@/test/factories/accounts";
+import { buildAnimal, buildRecordChanges, preloadRecords } from "@/test/factories/records";
+
+const USER_ID = buildAccount().id;
+
+beforeEach(() => {
+  deleteUserState(USER_ID);
+  useAuthStore.setState({ token: "token", account: buildAccount() });
+});
+
+function enqueueRenames(...recordIds: string[]): void {
+  for (const recordId of recordIds)
+    enqueueMutation(USER_ID, { type: "animal.update", recordId, values: { name: "June" } });
+}
+
+async function replayWith(sendMutation: jest.Mock = jest.fn()): Promise<void> {
+  await Promise.allSettled([replayQueue(USER_ID, { sendMutation, onAnswered: jest.fn() })]);
+}
+
+function failFirstRequest(status: number): jest.Mock {
+  return jest.fn().mockRejectedValueOnce(new ApiError(status, { code: "error", message: "" }));
+}
+
+function listStatuses(): string[] {
+  const { entries } = getRecordQueue(USER_ID).getState();
+  return entries.map((entry) => entry.status);
+}
+
+describe("replayQueue", () => {
+  it("sends each entry once and in order, also when it is called twice", async () => {
+    const sendMutation = jest.fn();
+    enqueueRenames("atlas", "pearl");
+
+    await Promise.all([replayWith(sendMutation), replayWith(sendMutation)]);
+
+    expect(sendMutation.mock.calls.map(([mutation]) => mutation.recordId)).toEqual(["atlas", "pearl"]);
+  });
+
+  it.each([0, 401, 429, 503])("stops and keeps the entry after status %d", async (status) => {
+    enqueueRenames("atlas", "pearl");
+
+    await replayWith(failFirstRequest(status));
+
+    expect(listStatuses()).toEqual(["pending", "pending"]);
+  });
+
+  it.each([403, 404, 409, 410, 422])("rejects the entry and continues after status %d", async (status) => {
+    enqueueRenames("atlas", "pearl");
+
+    await replayWith(failFirstRequest(status));
+
+    expect(listStatuses()).toEqual(["rejected", "sent"]);
+  });
+
+  it("counts the deletion of a missing record as sent", async () => {
+    enqueueMutation(USER_ID, { type: "animal.delete", recordId: "atlas" });
+
+    await replayWith(failFirstRequest(404));
+
+    expect(listStatuses()).toEqual(["sent"]);
+  });
+
+  it("sends a queue that version 1 stored", async () => {
+    const sendMutation = jest.fn();
+    deviceStorage.setItem(
+      "user/user-1/record-queue",
+      `{"version":1,"state":{"entries":[
+        {"id":"1","status":"rejected","errorCode":"lineage_cycle","mutation":
+          {"type":"animal.update","recordId":"atlas","values":{"sireId":"birch"},"updatedAt":"2026-07-01T12:00:00.000Z"}},
+        {"id":"2","status":"pending","mutation":
+          {"type":"animal.update","recordId":"pearl","values":{"photos":[{"localPath":"photos/user-1/a.jpg"}]},
+           "updatedAt":"2026-07-01T12:05:00.000Z"}}]}}`,
+    );
+
+    await replayWith(sendMutation);
+
+    expect(sendMutation.mock.calls.flat()).toEqual([
+      {
+        type: "animal.update",
+        recordId: "pearl",
+        values: { photos: [{ localPath: "photos/user-1/a.jpg" }] },
+        updatedAt: "2026-07-01T12:05:00.000Z",
+      },
+    ]);
+  });
+});
+
+describe("pullRecordChanges", () => {
+  it("removes the entries that were sent before it", async () => {
+    enqueueRenames("atlas");
+    await replayWith();
+
+    await pullRecordChanges(USER_ID, async () => buildRecordChanges());
+
+    expect(listStatuses()).toEqual([]);
+  });
+
+  it("keeps an entry that was sent during its request", async () => {
+    enqueueRenames("atlas");
+
+    await pullRecordChanges(USER_ID, () => replayWith().then(() => buildRecordChanges()));
+
+    expect(listStatuses()).toEqual(["sent"]);
+  });
+
+  it("replaces the records when the server's revision went back", async () => {
+    preloadRecords({ revision: 9, animals: [buildAnimal({ id: "lost" })] });
+
+    await pullRecordChanges(USER_ID, async () => buildRecordChanges({ animals: [buildAnimal({ id: "restored" })] }));
+
+    expect([...getConfirmedRecordStore(USER_ID).getState().records.animals.keys()]).toEqual(["restored"]);
+  });
+
+  it("stores nothing after a sign-out during its request", async () => {
+    const pull = pullRecordChanges(USER_ID, async () => buildRecordChanges({ animals: [buildAnimal()] }));
+
+    useAuthStore.setState({ token: null, account: null });
+    deleteUserState(USER_ID);
+    await pull;
+
+    expect(listUserStorageKeys(USER_ID)).toEqual([]);
+  });
+});
