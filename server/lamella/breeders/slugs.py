@@ -3,7 +3,7 @@
 from itertools import count
 
 from slugify import slugify
-from sqlalchemy import func, insert, select
+from sqlalchemy import bindparam, func, insert, select
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
@@ -13,6 +13,10 @@ from lamella.core.errors import NotFoundError
 MAX_BASE_SLUG_LENGTH = 48
 # For a name without letters or digits, such as one of only emoji.
 FALLBACK_BASE_SLUG = "breeder"
+
+_CURRENT_OWNER_ID = select(User.id).where(User.slug == bindparam("slug")).scalar_subquery()
+_FORMER_OWNER_ID = select(SlugClaim.user_id).where(SlugClaim.slug == bindparam("slug")).scalar_subquery()
+_USER_BY_SLUG = select(User).where(User.id == func.coalesce(_CURRENT_OWNER_ID, _FORMER_OWNER_ID))
 
 
 def assign_slug(session: Session, *, user: User) -> None:
@@ -29,10 +33,7 @@ def assign_slug(session: Session, *, user: User) -> None:
 
 def get_breeder_by_slug(session: Session, *, slug: str) -> User:
     """Return the breeder whose current or former slug is `slug`. Raise NotFoundError unless the shop is public."""
-    slug = slug.lower()
-    user = session.scalar(select(User).where(User.slug == slug))
-    if user is None:
-        user = session.scalar(select(User).join(SlugClaim).where(SlugClaim.slug == slug))
+    user = session.scalar(_USER_BY_SLUG, {"slug": slug.lower()})
     if user is None or not user.has_public_shop:
         raise NotFoundError("breeder_not_found", f"slug={slug!r} belongs to no public shop")
     return user

@@ -32,7 +32,7 @@ class BreederSummary(ApiModel):
 
 
 _AVAILABLE_COUNT = select(func.count()).where(Listing.breeder_id == User.id, IS_LISTING_AVAILABLE).scalar_subquery()
-_SUMMARIES_BY_IDS = (
+SUMMARIES_BY_IDS = (
     select(
         User.id,
         func.coalesce(User.shop_name, User.display_name).label("name"),
@@ -52,12 +52,12 @@ def load_breeder_summaries(transaction: Transaction, *, breeder_ids: Sequence[UU
     """Return the summaries of `breeder_ids` in that order, in one statement. The caller checks their visibility."""
     if not breeder_ids:
         return []
-    rows = transaction.session.execute(_SUMMARIES_BY_IDS, {"breeder_ids": breeder_ids}).mappings()
-    summaries_by_id = {row["id"]: _build_summary(row, public_url=transaction.public_url) for row in rows}
+    rows = transaction.session.execute(SUMMARIES_BY_IDS, {"breeder_ids": breeder_ids}).mappings()
+    summaries_by_id = {row["id"]: build_breeder_summary(row, public_url=transaction.public_url) for row in rows}
     return [summaries_by_id[breeder_id] for breeder_id in breeder_ids if breeder_id in summaries_by_id]
 
 
-def _build_summary(row: RowMapping, *, public_url: str) -> BreederSummary:
+def build_breeder_summary(row: RowMapping, *, public_url: str) -> BreederSummary:
     star_counts = row["star_counts"] or EMPTY_STAR_COUNTS
     return BreederSummary(
         id=row["id"],

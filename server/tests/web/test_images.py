@@ -1,0 +1,84 @@
+import io
+import random
+
+import pytest
+from PIL import Image
+
+from lamella.web.preview_text import fit_title, select_drawable_text
+from tests.support.breeders import update_shop
+from tests.support.listings import create_listing
+from tests.support.photos import encode_image, upload_photo
+from tests.support.web_pages import get_page
+
+
+def get_preview_url(client, path):
+    return get_page(client, path).get_open_graph_value("image")
+
+
+def get_preview_size(client, path):
+    response = client.get(get_preview_url(client, path)).raise_for_status()
+    return Image.open(io.BytesIO(response.content), formats=["JPEG"]).size
+
+
+def get_cover_url(client):
+    return get_page(client, "/b/fern-hollow").find_tags("img")[0]["src"]
+
+
+def test_magazine_preview_with_a_cover_is_1200_by_630(client, breeder):
+    update_shop(breeder, coverUrl=upload_photo(breeder)["url"])
+
+    assert get_preview_size(client, "/b/fern-hollow") == (1200, 630)
+
+
+@pytest.mark.parametrize("shop_name", ["Fern Hollow", "게코하우스", "🦎", "W" * 80])
+def test_magazine_preview_without_a_cover_is_1200_by_630(client, breeder, shop_name):
+    update_shop(breeder, shopName=shop_name)
+
+    assert get_preview_size(client, "/b/fern-hollow") == (1200, 630)
+
+
+def test_listing_preview_is_1200_by_630(client, breeder):
+    listing = create_listing(breeder, photoUrls=[upload_photo(breeder)["url"]])
+
+    assert get_preview_size(client, f"/l/{listing['id']}") == (1200, 630)
+
+
+def test_preview_url_changes_with_the_cover(client, breeder):
+    former_url = get_preview_url(client, "/b/fern-hollow")
+
+    update_shop(breeder, coverUrl=upload_photo(breeder)["url"])
+
+    assert get_preview_url(client, "/b/fern-hollow") != former_url
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("Müller’s Geckos", "Müller’s Geckos"), ("🦎 Fern ❤️", "Fern"), ("게코 House", "fallback"), ("🦎", "fallback")],
+)
+def test_preview_text_has_only_characters_of_the_fonts(text, expected_text):
+    assert select_drawable_text(text, fallback="fallback") == expected_text
+
+
+def test_overlong_preview_title_ends_with_an_ellipsis():
+    _, lines = fit_title(" ".join(["Harlequin"] * 20), max_width=480)
+
+    assert lines[-1] == "Harlequin…"
+
+
+def test_cover_of_random_noise_is_served_under_110_kb(client, breeder):
+    noise = Image.frombytes("RGB", (2048, 1280), random.Random(1).randbytes(2048 * 1280 * 3))
+    update_shop(breeder, coverUrl=upload_photo(breeder, encode_image(noise))["url"])
+
+    response = client.get(get_cover_url(client)).raise_for_status()
+
+    assert len(response.content) < 110_000
+
+
+def test_copy_of_the_cover_is_deleted_with_the_account(client, breeder):
+    update_shop(breeder, coverUrl=upload_photo(breeder)["url"])
+    cover_url = get_cover_url(client)
+    client.get(cover_url).raise_for_status()
+
+    breeder.delete("/me")
+
+    assert client.get(cover_url).status_code == 404
