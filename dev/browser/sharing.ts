@@ -1,8 +1,10 @@
 import type { Sharing } from "@/services/types";
 import { setStringAsync } from "expo-clipboard";
-import { captureRef } from "react-native-view-shot";
+import captureElement from "html2canvas-pro";
 
 import { confirmWithDialog } from "./dialog";
+
+const PHONE_PIXEL_RATIO = 3;
 
 function downloadFile(href: string, fileName: string): void {
   Object.assign(document.createElement("a"), { href, download: fileName }).click();
@@ -14,7 +16,9 @@ export const browserSharing: Sharing = {
     if (await confirmWithDialog({ title, message: url, confirmLabel: "Copy link" })) await setStringAsync(url);
   },
   async shareViewImage(view, fileName) {
-    downloadFile(await captureRef(view, { format: "png", result: "data-uri" }), fileName);
+    if (!(view instanceof HTMLElement)) throw new TypeError("view is not an HTMLElement");
+    const canvas = await captureElement(view, { scale: PHONE_PIXEL_RATIO, useCORS: true, logging: false });
+    downloadFile(canvas.toDataURL(), fileName);
   },
   async shareFile({ name, mimeType, content }) {
     downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);

@@ -7,9 +7,16 @@ import { uploadDemoImage } from "./support/photos";
 import { seedReview } from "./support/reviews";
 import { createBreeder, createKeeper } from "./support/users";
 
-const IMAGE_NAMES = ["axanthic", "cappuccino", "dalmatian", "flame", "harlequin", "lilly-white", "pinstripe", "tricolor"].map(
-  (morph) => `crested-${morph}-1`,
-);
+const IMAGE_NAMES = [
+  "axanthic",
+  "cappuccino",
+  "dalmatian",
+  "flame",
+  "harlequin",
+  "lilly-white",
+  "pinstripe",
+  "tricolor",
+].map((morph) => `crested-${morph}-1`);
 
 interface Transfer {
   url: string;
@@ -61,7 +68,6 @@ test("a full magazine page stays within its weight limits", async ({ page, apiUr
   expect(sumBytes(documents), "HTML and CSS").toBeLessThan(30_000);
   expect(sumBytes(transfers), "first screen").toBeLessThan(400_000);
   expect(sumBytes(thumbnails) / thumbnails.length, "mean thumbnail").toBeLessThan(30_000);
-  console.log("WEIGHT", sumBytes(documents), sumBytes(transfers), sumBytes(thumbnails), thumbnails.length);
 });
 
 for (const colorScheme of ["light", "dark"] as const) {

@@ -63,11 +63,10 @@ test("magazine page", async ({ page, apiUrl }) => {
 });
 
 test("listings, reviews and the review editor", async ({ page, apiUrl }) => {
-  await openAppAs(page, await getDemoUser(apiUrl, "keeper"), FERN_PATH);
-  await page.getByRole("button", { name: "See all geckos" }).click();
+  await openAppAs(page, await getDemoUser(apiUrl, "keeper"), `${FERN_PATH}/listings`);
   await captureWithText(page, "Fern Hollow Geckos ·", "listings");
 
-  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await page.goto(FERN_PATH);
   await page.getByRole("button", { name: "See all reviews" }).click();
   await captureWithText(page, "4 stars", "reviews");
 

@@ -48,7 +48,7 @@ for (const [name, slug] of Object.entries({ magazine: "fern-hollow-geckos", "no-
 }
 
 test("web page: listings and one listing", async ({ page, apiUrl }) => {
-  await page.goto(`${apiUrl}/b/fern-hollow-geckos/listings?limit=4`);
+  await page.goto(`${apiUrl}/b/fern-hollow-geckos/listings?limit=3`);
   await captureWebPage(page, "listings");
 
   await page.getByRole("listitem").getByRole("link").first().click();

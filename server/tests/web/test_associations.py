@@ -18,7 +18,11 @@ def test_android_association_names_the_package_and_certificates(client, runtime)
     assert client.get("/.well-known/assetlinks.json").json() == [
         {
             "relation": ["delegate_permission/common.handle_all_urls"],
-            "target": {"namespace": "android_app", "package_name": "app.lamella", "sha256_cert_fingerprints": ["AA:BB"]},
+            "target": {
+                "namespace": "android_app",
+                "package_name": "app.lamella",
+                "sha256_cert_fingerprints": ["AA:BB"],
+            },
         }
     ]
 

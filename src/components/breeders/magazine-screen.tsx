@@ -44,7 +44,7 @@ function MagazinePage({ magazine }: { magazine: Magazine }) {
         {isOwner ? (
           <Button
             isCompact
-            icon="pencil"
+            icon="create-outline"
             label={t("breeders.editPage")}
             onPress={() => router.push("/magazine/edit")}
           />

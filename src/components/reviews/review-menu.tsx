@@ -22,7 +22,7 @@ export function ReviewMenu({ magazine, selection: { review, menu } }: ReviewMenu
     ownerId: review?.author?.id ?? "",
   });
   const authorActions: SheetAction[] = [
-    { ...reviewAction, icon: "pencil-outline" },
+    { ...reviewAction, icon: "create-outline" },
     { label: t("reviews.delete.action"), icon: "trash-outline", isDestructive: true, onPress: confirmAndDelete },
   ];
 

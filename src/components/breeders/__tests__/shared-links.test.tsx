@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import type * as Linking from "expo-linking";
 
 import { buildMagazine } from "@/test/factories/breeders";
-import { renderApp } from "@/test/render";
+import { renderApp, type RenderOptions } from "@/test/render";
 
 const SHARED_URLS = ["https://lamella.example/b/ember-scale", "lamella://b/ember-scale"];
 const routes = {
@@ -10,7 +10,14 @@ const routes = {
   "GET /breeders/north-dune": buildMagazine({ id: "user-4", name: "North Dune", slug: "north-dune" }),
 };
 
-const addUrlListener = jest.spyOn(jest.requireMock<typeof Linking>("expo-linking"), "addEventListener");
+const linking = jest.requireMock<typeof Linking>("expo-linking");
+const getLaunchUrl = jest.spyOn(linking, "getLinkingURL");
+const addUrlListener = jest.spyOn(linking, "addEventListener");
+
+function launchWithUrl(url: string, options: RenderOptions = {}) {
+  getLaunchUrl.mockReturnValue(url);
+  return renderApp("/", { routes, ...options });
+}
 
 /** Delivers `url` as the system does while the app is running. */
 async function receiveUrl(url: string): Promise<void> {
@@ -18,13 +25,13 @@ async function receiveUrl(url: string): Promise<void> {
 }
 
 it.each(SHARED_URLS)("acceptance 10: %s opens the page from a cold start", async (url) => {
-  await renderApp(url, { routes });
+  await launchWithUrl(url);
 
   expect(await screen.findByRole("heading", { name: "Ember Scale" })).toBeOnTheScreen();
 });
 
 it.each(SHARED_URLS)("acceptance 10: %s opens the page over another breeder's page", async (url) => {
-  await renderApp("/b/north-dune", { routes });
+  await launchWithUrl("lamella://b/north-dune");
   await screen.findByRole("heading", { name: "North Dune" });
 
   await receiveUrl(url);
@@ -33,13 +40,13 @@ it.each(SHARED_URLS)("acceptance 10: %s opens the page over another breeder's pa
 });
 
 it("opens a link with a trailing slash and tracking parameters while signed out", async () => {
-  await renderApp("https://lamella.example/b/ember-scale/?utm_source=profile#story", { routes, account: null });
+  await launchWithUrl("https://lamella.example/b/ember-scale/?utm_source=profile#story", { account: null });
 
   expect(await screen.findByRole("heading", { name: "Ember Scale" })).toBeOnTheScreen();
 });
 
 it("goes back to Discover from a page that started the app", async () => {
-  const { view } = await renderApp("https://lamella.example/b/ember-scale", { routes });
+  const { view } = await launchWithUrl("https://lamella.example/b/ember-scale");
   await screen.findByRole("heading", { name: "Ember Scale" });
 
   await fireEvent.press(screen.getByRole("button", { name: "Back" }));
@@ -48,7 +55,7 @@ it("goes back to Discover from a page that started the app", async () => {
 });
 
 it("says that the page of an unknown slug is not available", async () => {
-  await renderApp("https://lamella.example/b/unknown", { routes, account: null });
+  await launchWithUrl("https://lamella.example/b/unknown", { account: null });
 
   expect(await screen.findByText("This page isn’t available")).toBeOnTheScreen();
 });
