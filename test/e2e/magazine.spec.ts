@@ -1,7 +1,8 @@
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { seedReview } from "./support/reviews";
-import { createBreeder, createKeeper, openAppAs, PASSWORD } from "./support/users";
+import { submitCredentials } from "./support/sign-in";
+import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("acceptance 7: a breeder cannot review their own page", async ({ page, apiUrl }) => {
   await openAppAs(page, await createBreeder(apiUrl), "/b/fern-hollow");
@@ -30,9 +31,7 @@ test("signing in from the page returns to it", async ({ page, apiUrl }) => {
   await page.goto("/b/fern-hollow");
 
   await page.getByRole("button", { name: "Chat", exact: true }).click();
-  await page.getByRole("textbox", { name: "E-mail" }).fill(keeper.account.email);
-  await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click();
+  await submitCredentials(page, "Sign in", keeper.account.email);
 
   await expect(page.getByRole("button", { name: "Edit review" })).toBeVisible();
   await expect(page).toHaveURL("/b/fern-hollow");
@@ -69,6 +68,7 @@ test("the owner's edits complete their steps of the checklist", async ({ page, a
 
   await page.getByRole("button", { name: "Add a cover photo" }).click();
   await pickPhotos(page);
+  await page.getByRole("button", { name: "Photo 1" }).waitFor();
   await page.getByRole("textbox", { name: "Our story" }).fill("It began with one crestie.");
   await page.getByRole("switch", { name: "Local pickup" }).click();
   await page.getByRole("button", { name: "Save page" }).click();

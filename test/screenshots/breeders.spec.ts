@@ -1,7 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import type { Magazine } from "@/api/schema";
-
 import { captureScreen } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
 import { createBreeder, getDemoUser, openAppAs } from "../e2e/support/users";
@@ -22,7 +20,8 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
   });
 }
 
-async function serveAwkwardShop(page: Page, overrides: Partial<Magazine> = {}): Promise<void> {
+async function serveAwkwardShop(page: Page): Promise<void> {
+  const url = "data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' style='background:white'/>";
   const magazine = buildMagazine({
     name: "게코하우스 Premium Crested and Gargoyle Geckos of Greater Seoul Co.",
     city: "서울특별시, South Korea",
@@ -31,7 +30,7 @@ async function serveAwkwardShop(page: Page, overrides: Partial<Magazine> = {}): 
     reviewCount: 1204,
     starCounts: [120, 180, 240, 304, 360],
     availableCount: 1,
-    ...overrides,
+    cover: { url, thumbnailUrl: url, thumbhash: "PwgCBwCHiHiPeIiHiIiHeIiAiAgAAAAA", width: 1, height: 1 },
   });
   const listings = [buildListingSummary({ price: "1250000", currency: "KRW" })];
   const reviews = [buildReview({ author: null, stars: 2, editedAt: "2026-05-02T12:00:00Z" })];
@@ -126,10 +125,7 @@ test("empty lists", async ({ page, apiUrl }) => {
 });
 
 test("awkward content", async ({ page }) => {
-  const url = "data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' style='background:white'/>";
-  await serveAwkwardShop(page, {
-    cover: { url, thumbnailUrl: url, thumbhash: "PwgCBwCHiHiPeIiHiIiHeIiAiAgAAAAA", width: 1, height: 1 },
-  });
+  await serveAwkwardShop(page);
   await page.goto("/b/ember-scale");
   await captureWithText(page, "Former member", "magazine-awkward");
 

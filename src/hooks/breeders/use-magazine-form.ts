@@ -1,17 +1,13 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { queryKeyRoots } from "@/api/query-keys";
-import type { Account, AccountUpdate } from "@/api/schema";
-import { unwrapResponse } from "@/api/unwrap-response";
+import type { Account } from "@/api/schema";
 import type { PhotoDraft } from "@/api/upload-photo";
 import { MAX_ARTICLE_LENGTH, MAX_DESCRIPTION_LENGTH } from "@/constants/input-limits";
 import { useAccount } from "@/hooks/accounts/use-account";
+import { useUpdateProfile } from "@/hooks/accounts/use-update-profile";
 import { useEditorForm, type EditorForm } from "@/hooks/forms/use-editor-form";
 import { useResolvePhoto } from "@/hooks/media/use-photo-upload";
-import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
-import { updateAccount } from "@/state/auth-store";
 import { showToast } from "@/state/toast";
 import { completeUrl, isWebUrl } from "@/utils/breeders/shop-links";
 import { navigateBack } from "@/utils/navigation";
@@ -45,14 +41,12 @@ export function collectLinkUrls(links: MagazineValues["links"]): string[] {
 
 export function useMagazineForm(): EditorForm<MagazineValues> {
   const account = useAccount();
-  const api = useApi();
-  const queryClient = useQueryClient();
+  const updateProfile = useUpdateProfile();
   const resolvePhoto = useResolvePhoto();
 
   async function saveValues({ coverPhotos: [cover], links, ...fields }: MagazineValues): Promise<Account> {
     const coverUrl = cover ? (await resolvePhoto(cover)).url : null;
-    const body: AccountUpdate = { ...fields, coverUrl, links: collectLinkUrls(links) };
-    return unwrapResponse(api.PATCH("/me", { body }));
+    return updateProfile({ ...fields, coverUrl, links: collectLinkUrls(links) });
   }
 
   return useEditorForm({
@@ -67,9 +61,7 @@ export function useMagazineForm(): EditorForm<MagazineValues> {
       links: account.links.map((url) => ({ url })),
     },
     saveValues,
-    onSaved: (savedAccount) => {
-      updateAccount(savedAccount);
-      void queryClient.invalidateQueries({ queryKey: queryKeyRoots.breeders });
+    onSaved: () => {
       showToast({ text: t("breeders.editor.saved") });
       navigateBack();
     },
