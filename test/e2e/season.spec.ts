@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
-import { fetchRecords, seedAnimal, seedClutch, seedPairing } from "./support/records";
+import { fetchRecords, seedAnimal, seedAnimals, seedClutch, seedPairing } from "./support/records";
 import { createBreeder, openAppAs } from "./support/users";
 
 const FREE_ANIMAL_LIMIT = 30;
@@ -14,7 +14,7 @@ async function markFirstEgg(page: Page, status: "hatched" | "infertile"): Promis
 
 test("acceptance 1: a new account sees empty states and no sample records", async ({ page, apiUrl }) => {
   await openAppAs(page, await createBreeder(apiUrl));
-  await expect(page.getByRole("heading", { name: /^No geckos/ })).toBeVisible();
+  await expect(page.getByRole("heading", { name: "No geckos listed yet" })).toBeVisible();
 
   await page.getByRole("tab", { name: "Breeding" }).click();
 
@@ -87,12 +87,12 @@ test("Undo puts an egg that was marked infertile back in the tray", async ({ pag
 test("at the animal limit an egg offers Membership instead of hatching", async ({ page, apiUrl }) => {
   const breeder = await createBreeder(apiUrl);
   await seedClutch(breeder, { laidOn: "2025-05-01" });
-  for (let animalCount = 2; animalCount < FREE_ANIMAL_LIMIT; animalCount++) await seedAnimal(breeder);
+  await seedAnimals(breeder, FREE_ANIMAL_LIMIT - 2);
   await openAppAs(page, breeder, "/eggs");
 
   await page.getByRole("button", { name: /^Egg 1,/ }).click();
 
-  await expect(page.getByRole("button", { name: /plans|Membership|Upgrade/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: "See membership plans" })).toBeVisible();
   await expect(page.getByRole("button", { name: "Mark hatched" })).toBeHidden();
 });
 

@@ -5,7 +5,7 @@ import { addDaysToIsoDate, formatIsoDate } from "@/utils/calendar-date";
 import { captureScreen } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
 import { uploadDemoImage } from "../e2e/support/photos";
-import { seedAnimal, seedClutch, seedPairing } from "../e2e/support/records";
+import { seedAnimal, seedAnimals, seedClutch, seedPairing } from "../e2e/support/records";
 import { createBreeder, getDemoUser, openAppAs, type TestUser } from "../e2e/support/users";
 
 const RECENT_LAY_DATE = addDaysToIsoDate(formatIsoDate(new Date()), -58);
@@ -80,7 +80,7 @@ test("warning and hatch", async ({ page, apiUrl }) => {
   await expect(page.getByRole("dialog")).toBeHidden();
   await captureWithText(page, "Added to your animals", "hatchling");
 
-  for (let animalCount = 3; animalCount < 30; animalCount++) await seedAnimal(breeder);
+  await seedAnimals(breeder, 27);
   await page.goto("/eggs");
   await pressButton(page, /^Egg 2,/);
   await captureWithText(page, /^This egg stays in the tray/, "egg-sheet-tier-limit");

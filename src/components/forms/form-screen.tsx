@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 
 import { FormBody } from "@/components/forms/form-body";
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonAction } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Notice } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import type { FormSubmission } from "@/hooks/forms/use-submit-form";
@@ -13,6 +14,8 @@ interface FormScreenProps {
   /** The result of `useEditorForm` or `useSubmitForm`. */
   editor: FormSubmission & { hasRestoredDraft?: boolean };
   actions?: ReactNode;
+  /** A second button, before the submit button. */
+  secondaryAction?: ButtonAction;
   offlineText?: string;
   children: ReactNode;
 }
@@ -20,6 +23,7 @@ interface FormScreenProps {
 export function FormScreen({
   submitLabel,
   editor,
+  secondaryAction,
   offlineText = t("common.offlineForm"),
   children,
   ...screenProps
@@ -27,7 +31,10 @@ export function FormScreen({
   const footer = (
     <>
       {editor.errorText !== null && <Notice tone="destructive" text={editor.errorText} />}
-      <Button label={submitLabel} isPending={editor.isSaving} onPress={editor.submitForm} />
+      <ButtonRow>
+        {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
+        <Button label={submitLabel} isPending={editor.isSaving} onPress={editor.submitForm} />
+      </ButtonRow>
     </>
   );
   return (

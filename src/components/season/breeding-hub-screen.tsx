@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useWindowDimensions } from "react-native";
 
 import { PendingEditsNotice } from "@/components/breeding/pending-edits-notice";
 import { RecordsPlaceholder } from "@/components/breeding/records-placeholder";
@@ -21,11 +22,15 @@ import { useBreedingHub } from "@/hooks/season/use-breeding-hub";
 import { t } from "@/i18n";
 
 const TILE_COUNT = 6;
+/** The width that the title and "Season 2026" need at the default font size. */
+const FULL_HEADER_WIDTH = 350;
 
 export function BreedingHubScreen() {
   const { isLoaded, refreshRecords } = useRecordsQuery();
+  const { width, fontScale } = useWindowDimensions();
+  const isHeaderNarrow = width < FULL_HEADER_WIDTH * fontScale;
   return (
-    <TabScreen title={t("common.tabs.breeding")} actions={isLoaded && <SeasonSelector />}>
+    <TabScreen title={t("common.tabs.breeding")} actions={isLoaded && <SeasonSelector isCompact={isHeaderNarrow} />}>
       <ScrollContent onRefresh={refreshRecords}>
         <PendingEditsNotice />
         <OverLimitBanner kind="animals" />

@@ -14,8 +14,7 @@ import { TileGrid } from "@/components/ui/tile-grid";
 import { t } from "@/i18n";
 import { usePreferencesStore } from "@/state/preferences-store";
 import { formatDate } from "@/utils/date-text";
-import { countEggs } from "@/utils/season/egg-counts";
-import type { LinkedClutch } from "@/utils/season/season-index";
+import { isIncubatingClutch, type LinkedClutch } from "@/utils/season/season-index";
 import { formatTemperature } from "@/utils/units";
 
 export function ClutchDetails({ clutch, onEggPress }: Pick<EggListProps, "onEggPress"> & { clutch: LinkedClutch }) {
@@ -27,7 +26,7 @@ export function ClutchDetails({ clutch, onEggPress }: Pick<EggListProps, "onEggP
       <RowGroup>
         <PairingRow pairing={pairing} onPress={() => router.push(`/pairings/${pairing.id}`)} />
       </RowGroup>
-      {countEggs([clutch]).incubating > 0 && (
+      {isIncubatingClutch(clutch) && (
         <Card>
           <VStack gap="md">
             <VStack gap="xs">

@@ -12,7 +12,7 @@ import { ContentSection } from "@/components/ui/content-section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { MAX_EGG_COUNT, MIN_EGG_COUNT } from "@/constants/clutch-limits";
-import { useClutchForm, type ClutchFormControl, type ClutchFormTarget } from "@/hooks/season/use-clutch-form";
+import { useClutchForm, type ClutchForm, type ClutchFormTarget } from "@/hooks/season/use-clutch-form";
 import { useSeasonIndex } from "@/hooks/season/use-season-index";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { useDisclosure } from "@/hooks/use-disclosure";
@@ -32,7 +32,7 @@ export function ClutchEditor(target: ClutchFormTarget) {
       offlineText={t("breeding.offlineForm")}
       editor={editor}
     >
-      <PairingField control={control} clutchId={clutch?.id} />
+      <PairingField editor={editor} clutchId={clutch?.id} />
       <ContentSection title={t("season.clutch.eggs")}>
         <RowGroup>
           <CalendarField control={control} name="laidOn" label={t("season.clutch.laidOn")} maxDate={currentDate} />
@@ -50,12 +50,13 @@ export function ClutchEditor(target: ClutchFormTarget) {
   );
 }
 
-function PairingField({ control, clutchId }: { control: ClutchFormControl; clutchId: string | undefined }) {
+function PairingField({ editor, clutchId }: { editor: ClutchForm; clutchId: string | undefined }) {
+  const { control } = editor.form;
   const { pairingsById } = useSeasonIndex();
   const sheet = useDisclosure();
   const laidOn = useWatch({ control, name: "laidOn" });
   const {
-    field: { ref, value: pairingId, onChange },
+    field: { ref, value: pairingId },
     fieldState,
   } = useController({ control, name: "pairingId" });
   const pairing = pairingsById.get(pairingId);
@@ -78,7 +79,7 @@ function PairingField({ control, clutchId }: { control: ClutchFormControl; clutc
           />
         )}
       </RowGroup>
-      <PairingPickerSheet {...sheet} selectedId={pairingId} onSelect={onChange} />
+      <PairingPickerSheet {...sheet} selectedId={pairingId} onSelect={editor.selectPairing} />
     </FieldFrame>
   );
 }

@@ -14,15 +14,21 @@ import { createStylesHook } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 import { joinWithCommas } from "@/utils/join-text";
 import { countEggs } from "@/utils/season/egg-counts";
-import type { LinkedClutch } from "@/utils/season/season-index";
-import { formatPairName } from "@/utils/season/season-text";
+import { isIncubatingClutch, type LinkedClutch } from "@/utils/season/season-index";
+import { formatClutchName, formatPairName } from "@/utils/season/season-text";
 
 const PREVIEW_EGG_COUNT = 2;
 
-export function ClutchRow({ clutch }: { clutch: LinkedClutch }) {
+interface ClutchRowProps {
+  clutch: LinkedClutch;
+  /** The screen names the pair already, so the title is the clutch's name. */
+  isWithinPairing?: boolean;
+}
+
+export function ClutchRow({ clutch, isWithinPairing }: ClutchRowProps) {
   const styles = useStyles();
-  const pairName = formatPairName(clutch.pairing);
-  const caption = useClutchCaption(clutch);
+  const title = isWithinPairing ? formatClutchName(clutch) : formatPairName(clutch.pairing);
+  const caption = useClutchCaption(clutch, { hasName: !isWithinPairing });
   const { laid, incubating, hatched } = countEggs([clutch]);
   const result =
     incubating > 0
@@ -31,7 +37,7 @@ export function ClutchRow({ clutch }: { clutch: LinkedClutch }) {
 
   return (
     <Touchable
-      aria-label={joinWithCommas(pairName, caption, result)}
+      aria-label={joinWithCommas(title, caption, result)}
       onPress={() => router.push(`/clutches/${clutch.id}`)}
       style={styles.row}
     >
@@ -48,10 +54,10 @@ export function ClutchRow({ clutch }: { clutch: LinkedClutch }) {
       <VStack gap="xs" isFlexible>
         <HStack gap="xs" justify="space-between" style={styles.titleLine}>
           <AppText variant="emphasis" numberOfLines={2} style={styles.title}>
-            {pairName}
+            {title}
           </AppText>
           <SyncBadge recordId={clutch.id} />
-          {incubating > 0 ? <CountdownBadge clutch={clutch} /> : <Badge label={result} tone="neutral" />}
+          {isIncubatingClutch(clutch) ? <CountdownBadge clutch={clutch} /> : <Badge label={result} tone="neutral" />}
         </HStack>
         <AppText variant="caption" color="mutedForeground">
           {caption}

@@ -18,6 +18,11 @@ export function EggSheet({ egg, isOpen, onClose }: EggSheetState) {
   const clutchCaption = useClutchCaption(egg.clutch);
   const { closeAndRun, onDismiss } = useAfterDismiss(onClose);
 
+  // The buttons stay pressable while the sheet fades out.
+  function closeAndRunOnce(callback: () => void): void {
+    if (isOpen) closeAndRun(callback);
+  }
+
   function openLabel(): void {
     router.push({ pathname: "/labels", params: egg.hatchling ? { animalIds: egg.hatchling.id } : { eggIds: egg.id } });
   }
@@ -26,7 +31,7 @@ export function EggSheet({ egg, isOpen, onClose }: EggSheetState) {
     <Sheet
       title={egg.hatchling?.name ?? formatEggName(egg)}
       accessory={
-        <TextButton label={t("season.egg.printLabel")} icon="qr-code" onPress={() => closeAndRun(openLabel)} />
+        <TextButton label={t("season.egg.printLabel")} icon="qr-code" onPress={() => closeAndRunOnce(openLabel)} />
       }
       isOpen={isOpen}
       onClose={onClose}
@@ -44,7 +49,7 @@ export function EggSheet({ egg, isOpen, onClose }: EggSheetState) {
           </AppText>
         </VStack>
       </HStack>
-      <EggStatusButtons egg={egg} closeAndRun={(callback) => isOpen && closeAndRun(callback)} />
+      <EggStatusButtons egg={egg} closeAndRun={closeAndRunOnce} />
     </Sheet>
   );
 }

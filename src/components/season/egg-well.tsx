@@ -46,10 +46,11 @@ const useStyles = createStylesHook((colors) => ({
   well: {
     flexDirection: "row",
     flexWrap: "wrap",
+    justifyContent: "center",
     gap: 2,
     maxWidth: "100%",
     paddingHorizontal: 6,
-    paddingTop: spacingScale.xs,
+    paddingTop: 6,
     paddingBottom: 2,
     borderRadius: radiusScale.input,
     backgroundColor: colors.muted,

@@ -9,7 +9,6 @@ import { PhotoField } from "@/components/media/photo-field";
 import { EggIllustration } from "@/components/season/egg-illustration";
 import { HeroCard } from "@/components/season/hero-card";
 import { AppText } from "@/components/ui/app-text";
-import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
 import { HStack, VStack } from "@/components/ui/stack";
 import { TextButton } from "@/components/ui/text-button";
@@ -45,12 +44,19 @@ export function HatchlingEditor({ egg, hatchling, onUndone }: HatchlingProps & {
       submitLabel={t("common.done")}
       offlineText={t("breeding.offlineForm")}
       editor={editor}
+      secondaryAction={{ label: t("season.egg.printLabel"), icon: "qr-code", onPress: editor.submitAndOpenLabel }}
       actions={
         <TextButton label={t("season.undo")} accessibilityLabel={t("season.egg.undoHatch")} onPress={undoHatch} />
       }
     >
       <HatchSummary egg={egg} hatchling={hatchling} />
-      <PhotoField control={control} name="photos" maxCount={MAX_ANIMAL_PHOTO_COUNT} />
+      <PhotoField
+        control={control}
+        name="photos"
+        isSavedOffline
+        label={t("season.hatchling.photos")}
+        maxCount={MAX_ANIMAL_PHOTO_COUNT}
+      />
       <TextField
         control={control}
         name="name"
@@ -75,12 +81,6 @@ export function HatchlingEditor({ egg, hatchling, onUndone }: HatchlingProps & {
         onChange={(nextMorphs) => setValue("morphs", nextMorphs)}
       />
       <MorphField control={control} name="morphs" species={hatchling.species} />
-      <Button
-        label={t("season.hatchling.saveAndPrint")}
-        icon="qr-code"
-        variant="secondary"
-        onPress={editor.submitAndOpenLabel}
-      />
     </FormScreen>
   );
 }

@@ -7,16 +7,16 @@ import { HStack, VStack } from "@/components/ui/stack";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
 import { formatHatchCountdown, getHatchCountdown } from "@/utils/season/hatch-countdown";
-import type { LinkedClutch } from "@/utils/season/season-index";
+import type { IncubatingClutch } from "@/utils/season/season-index";
 
 const phaseTones = { distant: "brand", soon: "accent", due: "accent", overdue: "destructive" } as const;
 
-export function CountdownBadge({ clutch }: { clutch: LinkedClutch }) {
+export function CountdownBadge({ clutch }: { clutch: IncubatingClutch }) {
   const countdown = getHatchCountdown(clutch.expectedHatch, useCurrentDate());
   return <Badge label={formatHatchCountdown(countdown)} tone={phaseTones[countdown.phase]} />;
 }
 
-export function IncubationProgress({ clutch }: { clutch: LinkedClutch }) {
+export function IncubationProgress({ clutch }: { clutch: IncubatingClutch }) {
   const { phase, remainingDays } = getHatchCountdown(clutch.expectedHatch, useCurrentDate());
   const { incubationDays } = clutch;
   // A lay date is tomorrow's for a user who has since traveled west.

@@ -14,17 +14,23 @@ import type { IsoDate } from "@/utils/calendar-date";
 import { joinWithCommas, joinWithDots } from "@/utils/join-text";
 import { countEggs, type EggCounts } from "@/utils/season/egg-counts";
 import { formatHatchCountdown, getHatchCountdown } from "@/utils/season/hatch-countdown";
-import type { LinkedClutch } from "@/utils/season/season-index";
+import type { IncubatingClutch } from "@/utils/season/season-index";
 import { formatPairName } from "@/utils/season/season-text";
 
-function formatHeadline(clutch: LinkedClutch | undefined, currentDate: IsoDate): string {
+function formatHeadline(clutch: IncubatingClutch | undefined, currentDate: IsoDate): string {
   if (!clutch) return t("season.hub.emptyTray");
   const countdown = getHatchCountdown(clutch.expectedHatch, currentDate);
   if (countdown.phase === "overdue") return t("season.hub.overdue");
   return countdown.remainingDays < 0 ? t("season.hub.anyDay") : formatHatchCountdown(countdown);
 }
 
-export function NextHatchCard({ clutch, seasonCounts }: { clutch: LinkedClutch | undefined; seasonCounts: EggCounts }) {
+export function NextHatchCard({
+  clutch,
+  seasonCounts,
+}: {
+  clutch: IncubatingClutch | undefined;
+  seasonCounts: EggCounts;
+}) {
   const headline = formatHeadline(clutch, useCurrentDate());
   const eggCount = clutch ? countEggs([clutch]).incubating : 0;
   const detail = clutch

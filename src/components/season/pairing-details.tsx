@@ -51,7 +51,7 @@ export function PairingDetails({ pairing }: { pairing: LinkedPairing }) {
         <ContentSection isProminent title={t("season.clutch.listTitle")}>
           <RowGroup>
             {clutches.map((clutch) => (
-              <ClutchRow key={clutch.id} clutch={clutch} />
+              <ClutchRow key={clutch.id} clutch={clutch} isWithinPairing />
             ))}
           </RowGroup>
         </ContentSection>

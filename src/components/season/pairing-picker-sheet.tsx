@@ -11,19 +11,20 @@ import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { useSeasonIndex } from "@/hooks/season/use-season-index";
 import { t } from "@/i18n";
 import { matchesSearch } from "@/utils/search-text";
+import type { LinkedPairing } from "@/utils/season/season-index";
 import { formatPairName } from "@/utils/season/season-text";
 
 interface PairingPickerSheetProps extends SheetState {
   selectedId: string;
-  onSelect: (pairingId: string) => void;
+  onSelect: (pairing: LinkedPairing) => void;
 }
 
 export function PairingPickerSheet({ isOpen, onClose, selectedId, onSelect }: PairingPickerSheetProps) {
   const { pairings } = useSeasonIndex();
   const [query, setQuery] = useState("");
 
-  function selectPairing(pairingId: string): void {
-    onSelect(pairingId);
+  function selectPairing(pairing: LinkedPairing): void {
+    onSelect(pairing);
     onClose();
   }
 
@@ -40,7 +41,7 @@ export function PairingPickerSheet({ isOpen, onClose, selectedId, onSelect }: Pa
             pairing={pairing}
             detail={t("season.counts.clutches", { count: pairing.clutches.length })}
             trailing={pairing.id === selectedId ? <Icon name="checkmark" color="brand" /> : null}
-            onPress={() => selectPairing(pairing.id)}
+            onPress={() => selectPairing(pairing)}
           />
         )}
         empty={

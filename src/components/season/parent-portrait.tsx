@@ -18,16 +18,18 @@ export interface ParentPortraitProps {
 }
 
 export function ParentPortrait({ animal, sex, aspectRatio = 1 }: ParentPortraitProps) {
+  const photo = animal?.photos[0];
+  const textColor = photo ? "photoForeground" : "foreground";
   return (
     <VStack gap="xs">
       <View style={styles.frame}>
-        <PhotoImage photo={animal?.photos[0]} style={{ aspectRatio }} />
-        <Scrim height="45%" />
+        <PhotoImage photo={photo} style={{ aspectRatio }} />
+        {photo && <Scrim height="45%" />}
         <HStack gap="xs" style={styles.nameLine}>
-          <AppText variant="cardTitle" color="photoForeground" numberOfLines={1} style={styles.name}>
+          <AppText variant="cardTitle" color={textColor} numberOfLines={1} style={styles.name}>
             {formatParentName(animal)}
           </AppText>
-          <Icon name={sex} size={15} color="photoForeground" />
+          <Icon name={sex} size={15} color={textColor} />
         </HStack>
       </View>
       {animal && (

@@ -5,10 +5,12 @@ import { useSelectedSeason } from "@/hooks/season/use-selected-season";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 
-export function SeasonSelector() {
+/** `isCompact` shows only the year. */
+export function SeasonSelector({ isCompact }: { isCompact?: boolean }) {
   const { pairings } = useSeasonIndex();
   const { season: selectedSeason, availableSeasons, selectSeason } = useSelectedSeason();
   const sheet = useDisclosure();
+  const seasonName = t("season.seasonName", { season: selectedSeason });
 
   const actions = availableSeasons.map((season) => ({
     label: t("season.seasonName", { season }),
@@ -20,7 +22,8 @@ export function SeasonSelector() {
   return (
     <>
       <Chip
-        label={t("season.seasonName", { season: selectedSeason })}
+        label={isCompact ? String(selectedSeason) : seasonName}
+        accessibilityLabel={seasonName}
         trailingIcon="chevron-down"
         onPress={sheet.onOpen}
       />

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useClutchCaption } from "@/hooks/season/use-clutch-caption";
 import { joinWithCommas } from "@/utils/join-text";
-import type { LinkedClutch } from "@/utils/season/season-index";
+import { isIncubatingClutch, type LinkedClutch } from "@/utils/season/season-index";
 import { formatPairName } from "@/utils/season/season-text";
 
 /** The incubating eggs of one clutch. */
@@ -34,7 +34,7 @@ export function TrayCard({ clutch, ...wellProps }: EggListProps & { clutch: Link
         </Touchable>
         <EggWell {...wellProps} />
       </HStack>
-      <IncubationProgress clutch={clutch} />
+      {isIncubatingClutch(clutch) && <IncubationProgress clutch={clutch} />}
     </Card>
   );
 }

@@ -7,11 +7,11 @@ import { formatClutchName, formatSeasonDate } from "@/utils/season/season-text";
 import { formatTemperature } from "@/utils/units";
 
 /** Returns "Clutch 5 · laid Oct 24 · 27.5 °C". */
-export function useClutchCaption(clutch: LinkedClutch): string {
+export function useClutchCaption(clutch: LinkedClutch, { hasName = true } = {}): string {
   const currentDate = useCurrentDate();
   const temperatureUnit = usePreferencesStore((state) => state.temperatureUnit);
   return joinWithDots(
-    formatClutchName(clutch),
+    hasName && formatClutchName(clutch),
     t("season.clutch.laidDate", { date: formatSeasonDate(clutch.laidOn, currentDate) }),
     clutch.incubationTempC !== null && formatTemperature(clutch.incubationTempC, temperatureUnit),
   );

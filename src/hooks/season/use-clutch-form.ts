@@ -35,6 +35,15 @@ export interface ClutchFormTarget {
 
 export type ClutchFormControl = Control<ClutchFormValues, unknown, ClutchValues>;
 
+export interface ClutchForm extends EditorForm<ClutchFormValues, ClutchValues> {
+  /** For a new clutch, also fills an empty temperature with that of the pairing's latest clutch. */
+  selectPairing: (pairing: LinkedPairing) => void;
+}
+
+function getLatestTemperature(pairing: LinkedPairing | undefined): number | null {
+  return pairing?.clutches[0]?.incubationTempC ?? null;
+}
+
 function getInitialValues(
   { clutch, pairing }: ClutchFormTarget,
   today: IsoDate,
@@ -44,14 +53,14 @@ function getInitialValues(
     pairingId: pairing?.id ?? "",
     laidOn: today,
     eggCount: DEFAULT_EGG_COUNT,
-    incubationTempC: pairing?.clutches[0]?.incubationTempC ?? null,
+    incubationTempC: getLatestTemperature(pairing),
     incubationDays: DEFAULT_INCUBATION_DAYS,
   };
   const temperature = formatTemperatureInput(incubationTempC, unit);
   return { pairingId, laidOn, eggCount, temperature, incubationDays: String(incubationDays) };
 }
 
-export function useClutchForm(target: ClutchFormTarget): EditorForm<ClutchFormValues, ClutchValues> {
+export function useClutchForm(target: ClutchFormTarget): ClutchForm {
   const { clutch } = target;
   const currentDate = useCurrentDate();
   const temperatureUnit = usePreferencesStore((state) => state.temperatureUnit);
@@ -67,7 +76,7 @@ export function useClutchForm(target: ClutchFormTarget): EditorForm<ClutchFormVa
     void requestPushPermission();
   }
 
-  return useEditorForm({
+  const editor = useEditorForm({
     draftName: clutch ? `clutch/${clutch.id}` : `clutch/new/${initialValues.pairingId}`,
     schema: createClutchSchema({
       currentDate,
@@ -82,4 +91,13 @@ export function useClutchForm(target: ClutchFormTarget): EditorForm<ClutchFormVa
     },
     onSaved: navigateBack,
   });
+
+  function selectPairing(pairing: LinkedPairing): void {
+    const { getValues, setValue } = editor.form;
+    setValue("pairingId", pairing.id, { shouldValidate: true });
+    if (clutch || getValues("temperature") !== "") return;
+    setValue("temperature", formatTemperatureInput(getLatestTemperature(pairing), temperatureUnit));
+  }
+
+  return { ...editor, selectPairing };
 }

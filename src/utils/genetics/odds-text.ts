@@ -5,7 +5,8 @@ export function formatOutcomeMorphs(morphs: readonly string[]): string {
   return morphs.join(", ") || t("catalog.normalMorph");
 }
 
-/** Returns "50%", "12.5%" or "0.391%". */
+/** Returns "50%", "18.75%" or "0.39%". */
 export function formatProbability(probability: number): string {
-  return formatNumber(probability, { style: "percent", maximumSignificantDigits: 3 });
+  const precision = probability < 0.01 ? { maximumSignificantDigits: 2 } : { maximumFractionDigits: 2 };
+  return formatNumber(probability, { style: "percent", ...precision });
 }

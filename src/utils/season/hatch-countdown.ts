@@ -6,7 +6,7 @@ const DUE_SOON_DAYS = 7;
 
 type HatchPhase = "distant" | "soon" | "due" | "overdue";
 
-export interface HatchCountdown {
+interface HatchCountdown {
   phase: HatchPhase;
   /** Negative after the expected date. */
   remainingDays: number;

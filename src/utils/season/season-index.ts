@@ -1,5 +1,4 @@
 import type { ClutchRecord, EggRecord, PairingRecord } from "@/api/schema";
-import { calculateExpectedHatch } from "@/utils/breeding/clutch-reducer";
 import type { BreedingRecords, LocalAnimal } from "@/utils/breeding/record-types";
 import type { IsoDate } from "@/utils/calendar-date";
 
@@ -16,8 +15,13 @@ export interface LinkedClutch extends ClutchRecord {
   pairing: LinkedPairing;
   /** Within the pairing by lay date, starting at 1. */
   position: number;
-  expectedHatch: IsoDate;
+  /** That of its incubating eggs. Null once every egg is resolved. */
+  expectedHatch: IsoDate | null;
   eggs: LinkedEgg[];
+}
+
+export interface IncubatingClutch extends LinkedClutch {
+  expectedHatch: IsoDate;
 }
 
 export interface LinkedEgg extends EggRecord {
@@ -30,8 +34,8 @@ export interface SeasonIndex {
   pairings: LinkedPairing[];
   /** Latest lay date first. */
   clutches: LinkedClutch[];
-  /** The clutches that have an incubating egg, earliest expected hatch first. */
-  incubatingClutches: LinkedClutch[];
+  /** Earliest expected hatch first. */
+  incubatingClutches: IncubatingClutch[];
   pairingsById: ReadonlyMap<string, LinkedPairing>;
   clutchesById: ReadonlyMap<string, LinkedClutch>;
   eggsById: ReadonlyMap<string, LinkedEgg>;
@@ -42,6 +46,10 @@ const indexCache = new WeakMap<BreedingRecords, SeasonIndex>();
 /** For ISO dates and ids, which need no locale. `localeCompare` is far slower on Hermes. */
 export function compareStrings(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
+}
+
+export function isIncubatingClutch(clutch: LinkedClutch): clutch is IncubatingClutch {
+  return clutch.expectedHatch !== null;
 }
 
 function linkPairings({ pairings, animals }: BreedingRecords): Map<string, LinkedPairing> {
@@ -64,7 +72,7 @@ function linkClutches(records: BreedingRecords, pairingsById: SeasonIndex["pairi
     const pairing = pairingsById.get(record.pairingId);
     if (!pairing) continue;
     const position = pairing.clutches.length + 1;
-    const clutch = { ...record, pairing, position, expectedHatch: calculateExpectedHatch(record), eggs: [] };
+    const clutch = { ...record, pairing, position, expectedHatch: null, eggs: [] };
     pairing.clutches.unshift(clutch);
     clutchesById.set(clutch.id, clutch);
   }
@@ -80,6 +88,7 @@ function linkEggs(records: BreedingRecords, clutchesById: SeasonIndex["clutchesB
     const hatchling = record.hatchedAnimalId ? records.animals.get(record.hatchedAnimalId) : undefined;
     const egg = { ...record, clutch, hatchling };
     clutch.eggs.push(egg);
+    if (egg.status === "incubating") clutch.expectedHatch = egg.expectedHatch;
     eggsById.set(egg.id, egg);
   }
   return eggsById;
@@ -94,7 +103,7 @@ function buildSeasonIndex(records: BreedingRecords): SeasonIndex {
   );
   const clutches = [...clutchesById.values()].reverse();
   const incubatingClutches = clutches
-    .filter((clutch) => clutch.eggs.some((egg) => egg.status === "incubating"))
+    .filter(isIncubatingClutch)
     .sort((first, second) => compareStrings(first.expectedHatch, second.expectedHatch));
   return { pairings, clutches, incubatingClutches, pairingsById, clutchesById, eggsById };
 }

@@ -2,7 +2,13 @@ import type { LocalAnimal } from "@/utils/breeding/record-types";
 import type { IsoDate } from "@/utils/calendar-date";
 import { countEggs, type EggCounts } from "@/utils/season/egg-counts";
 import { getHatchCountdown } from "@/utils/season/hatch-countdown";
-import { compareStrings, type LinkedClutch, type LinkedPairing, type SeasonIndex } from "@/utils/season/season-index";
+import {
+  compareStrings,
+  type IncubatingClutch,
+  type LinkedClutch,
+  type LinkedPairing,
+  type SeasonIndex,
+} from "@/utils/season/season-index";
 
 export interface SeasonSummary {
   season: number;
@@ -17,7 +23,7 @@ export interface TraySummary {
   incubatingCount: number;
   overdueCount: number;
   /** An overdue clutch is next only if no other is incubating. */
-  nextClutch: LinkedClutch | undefined;
+  nextClutch: IncubatingClutch | undefined;
 }
 
 /** Returns the latest season that has begun and has a pairing: a season's eggs still hatch in the following January. */

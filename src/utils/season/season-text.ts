@@ -31,15 +31,15 @@ export function formatEggName({ index }: LinkedEgg): string {
   return t("season.egg.name", { index });
 }
 
-export function formatEggStatus({ status, hatchedOn, clutch }: LinkedEgg, currentDate: IsoDate): string {
+export function formatEggStatus({ status, expectedHatch, hatchedOn, clutch }: LinkedEgg, currentDate: IsoDate): string {
   if (hatchedOn) {
     const elapsedDays = countDaysBetween(clutch.laidOn, hatchedOn);
     return t("season.egg.hatchedOn", { date: formatSeasonDate(hatchedOn, currentDate), elapsedDays });
   }
-  return joinWithDots(
-    t(`season.egg.status.${status}`),
-    status === "incubating" && formatHatchCountdown(getHatchCountdown(clutch.expectedHatch, currentDate)),
-  );
+  const statusText = t(`season.egg.status.${status}`);
+  if (status !== "incubating") return statusText;
+  const countdown = getHatchCountdown(expectedHatch, currentDate);
+  return joinWithDots(countdown.phase !== "overdue" && statusText, formatHatchCountdown(countdown));
 }
 
 function getParentInitial(parent: LocalAnimal | undefined): string {

@@ -24,6 +24,7 @@ function insertDueDateRows(clutchRows: ClutchRow[]): TrayRow[] {
   let dueDateRow: DueDateRow | undefined;
   for (const row of clutchRows) {
     const { expectedHatch } = row.clutch;
+    if (expectedHatch === null) continue;
     if (dueDateRow?.expectedHatch !== expectedHatch) {
       dueDateRow = { kind: "dueDate", key: expectedHatch, expectedHatch, eggCount: 0 };
       rows.push(dueDateRow);
