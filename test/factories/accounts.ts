@@ -1,4 +1,11 @@
-import type { Account } from "@/api/schema";
+import type { Account, Membership, Tier, TierLimits } from "@/api/schema";
+
+const TIERS: Tier[] = ["free", "plus", "pro"];
+const TIER_LIMITS: Record<Tier, TierLimits> = {
+  free: { maxAnimals: 30, maxActiveListings: 5, hasInbreedingCheck: false, hasCsvExport: false },
+  plus: { maxAnimals: 300, maxActiveListings: 50, hasInbreedingCheck: true, hasCsvExport: false },
+  pro: { maxAnimals: null, maxActiveListings: null, hasInbreedingCheck: true, hasCsvExport: true },
+};
 
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
@@ -25,9 +32,13 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     timeZone: "America/Los_Angeles",
     tier: "free",
     tierExpiresAt: null,
-    limits: { maxAnimals: 30, maxActiveListings: 5, hasInbreedingCheck: false, hasCsvExport: false },
+    limits: TIER_LIMITS[overrides.tier ?? "free"],
     usage: { animalCount: 0, activeListingCount: 0 },
     createdAt: "2025-01-15T12:00:00Z",
     ...overrides,
   };
+}
+
+export function buildMembership(): Membership {
+  return { tiers: TIERS.map((tier) => ({ tier, limits: TIER_LIMITS[tier] })), renewsAt: null };
 }
