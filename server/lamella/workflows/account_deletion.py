@@ -8,6 +8,8 @@ from lamella.chat.connection_service import close_revoked_sockets
 from lamella.core.runtime import Transaction
 from lamella.media.models import Upload
 from lamella.media.storage import delete_photo_files
+from lamella.notifications.service import delete_notifications
+from lamella.posts.models import Post
 
 
 def delete_account(transaction: Transaction, *, user: User) -> None:
@@ -17,6 +19,8 @@ def delete_account(transaction: Transaction, *, user: User) -> None:
     lock_user(session, user_id=user.id)
     photo_keys = session.scalars(select(Upload.key).where(Upload.owner_id == user.id)).all()
 
+    for post_id in session.scalars(select(Post.id).where(Post.author_id == user.id)).all():
+        delete_notifications(session, subject_id=post_id)
     session.execute(delete(OneTimeCode).where(OneTimeCode.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
 

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.listings import create_listing
 from tests.support.photos import upload_photo
 from tests.support.responses import get_error
 
@@ -80,3 +81,20 @@ def test_update_cannot_grant_editor_role(keeper):
 
 def test_rename_assigns_new_slug(breeder):
     assert patch_account(breeder, shopName="Ember Scale").json()["slug"] == "ember-scale"
+
+
+def test_breeder_role_off_hides_listings_from_search(breeder, keeper):
+    create_listing(breeder)
+
+    patch_account(breeder, isBreeder=False)
+
+    assert keeper.get("/listings").json()["items"] == []
+
+
+def test_breeder_role_on_again_restores_listings(breeder, keeper):
+    create_listing(breeder, name="Juniper")
+    patch_account(breeder, isBreeder=False)
+
+    patch_account(breeder, isBreeder=True)
+
+    assert [listing["name"] for listing in keeper.get("/listings").json()["items"]] == ["Juniper"]

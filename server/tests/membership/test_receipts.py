@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from lamella.production import create_production_services
 from tests.support.concurrency import map_concurrently
+from tests.support.records import create_animals, patch_animal
 from tests.support.responses import get_error
 from tests.support.users import create_keeper, set_tier
 
@@ -108,3 +109,12 @@ def test_tier_granted_by_operator_has_no_renewal_time(breeder):
     set_tier(breeder, "plus")
 
     assert breeder.get("/membership").json()["renewsAt"] is None
+
+
+def test_expiry_makes_records_over_free_limit_read_only(breeder, clock):
+    post_receipt(breeder, "plus")
+    animal_ids = create_animals(breeder, 31)
+
+    clock.advance_time(timedelta(days=30))
+
+    assert get_error(patch_animal(breeder, animal_ids[0], name="Opal")) == (403, "animal_limit_exceeded")

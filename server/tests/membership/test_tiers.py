@@ -1,18 +1,3 @@
-import pytest
-from typer.testing import CliRunner
-
-from lamella import production
-from lamella.cli import cli
-
-
-@pytest.fixture
-def run_command(runtime, monkeypatch):
-    """Run `lamella` with the test's database and clock."""
-    monkeypatch.setattr(production, "load_settings", lambda: runtime.settings)
-    monkeypatch.setattr(production, "create_production_services", lambda _settings: runtime.services)
-    return lambda *arguments: CliRunner().invoke(cli, arguments)
-
-
 def test_membership_lists_limits_of_each_tier(keeper):
     tiers = keeper.get("/membership").json()["tiers"]
 

@@ -93,7 +93,9 @@ describe("profile editor", () => {
   });
 
   it("sends only the changed fields, and a blank shop name as null", async () => {
-    const { requests } = await renderWithProviders(<ProfileEditorScreen />, { routes: { "PATCH /me": buildAccount() } });
+    const { requests } = await renderWithProviders(<ProfileEditorScreen />, {
+      routes: { "PATCH /me": buildAccount() },
+    });
 
     await fireEvent.changeText(screen.getByLabelText("Shop name"), " ");
     await pressButton("Save");
