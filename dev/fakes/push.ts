@@ -1,7 +1,5 @@
-import type { Push, PushPermission } from "@/services/push";
+import type { Push, PushEvent, PushPermission } from "@/services/push";
 import type { NotificationContent } from "@/utils/notifications/notification-content";
-
-type PushListener = Parameters<Push["onReceive"]>[0];
 
 export interface FakePush extends Push {
   permission: PushPermission;
@@ -10,11 +8,11 @@ export interface FakePush extends Push {
   shownPushes: NotificationContent[];
   /** `date` is an ISO timestamp. */
   scheduledPushes: (NotificationContent & { eggId: string; date: string })[];
-  tapPush: (path: string) => void;
+  tapPush: (path: string, entryId?: string) => void;
 }
 
 export function createFakePush(): FakePush {
-  const listeners = new Set<PushListener>();
+  const listeners = new Set<(event: PushEvent) => void>();
   const push: FakePush = {
     permission: "undetermined",
     promptResult: "granted",
@@ -42,7 +40,7 @@ export function createFakePush(): FakePush {
     async dismissShown() {
       push.shownPushes = [];
     },
-    tapPush: (path) => listeners.forEach((listener) => listener({ path, isTapped: true })),
+    tapPush: (path, entryId) => listeners.forEach((listener) => listener({ path, entryId, isTapped: true })),
   };
   return push;
 }

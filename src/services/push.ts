@@ -2,6 +2,13 @@ import type { NotificationContent } from "@/utils/notifications/notification-con
 
 export type PushPermission = "granted" | "undetermined" | "denied";
 
+export interface PushEvent {
+  path: string;
+  /** The inbox entry of the notification. A reminder that the device scheduled has none. */
+  entryId?: string;
+  isTapped: boolean;
+}
+
 export interface Push {
   getPermission: () => Promise<PushPermission>;
   /** Shows the system's prompt, unless the user has already answered it. */
@@ -12,9 +19,9 @@ export interface Push {
    * Calls `listener` for each notification that arrives in the foreground and for each tap, including the tap that
    * launched the app. Returns the function that unsubscribes.
    */
-  onReceive: (listener: (event: { path: string; isTapped: boolean }) => void) => () => void;
+  onReceive: (listener: (event: PushEvent) => void) => () => void;
   /** Alerts the user now, replacing an earlier notification with the same `path`. */
-  show: (content: NotificationContent) => Promise<void>;
+  show: (content: NotificationContent, entryId: string) => Promise<void>;
   /** Alerts the user at `date`, also when the app is closed or offline. */
   schedule: (eggId: string, date: Date, content: NotificationContent) => Promise<void>;
   cancelScheduled: () => Promise<void>;

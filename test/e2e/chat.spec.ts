@@ -81,6 +81,17 @@ test("Chat with breeder shows the listing to the breeder", async ({ page, otherP
   await expect(otherPage.getByRole("button", { name: "Lilly White, Female, $480, Available" })).toBeVisible();
 });
 
+test("scrolling up loads the start of a long thread", async ({ page, apiUrl, keeper, breeder }) => {
+  for (let index = 1; index <= 45; index++) await seedMessage(apiUrl, breeder, keeper, { text: `Update ${index}.` });
+  await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
+  await page.getByText("Update 45.").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(page.getByText("Update 1.")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 test("a sent photo opens in the viewer", async ({ page, keeper, breeder }) => {
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
 

@@ -1,48 +1,45 @@
 """Reads of the Chats list and of a thread."""
 
 from collections.abc import Sequence
-from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import and_, func, or_, select
+from pydantic import Field, TypeAdapter
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session, load_only
 
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
 from lamella.chat.conversations import derive_conversation_id
-from lamella.chat.listing_references import load_listing_references
-from lamella.chat.models import Conversation, ConversationMember, Message
+from lamella.chat.listing_references import load_listing_photos, load_listing_references
+from lamella.chat.models import CHAT_LIST_INDEX, HISTORY_INDEX, Conversation, ConversationMember, Message
 from lamella.chat.schemas import ChatMessage, ChatSummary, ChatThread
 from lamella.core.errors import NotFoundError
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import Page, PageParameters, decode_cursor, split_page
 from lamella.core.runtime import Transaction
+from lamella.core.time_pagination import select_latest_page
 from lamella.media.schemas import build_optional_photo
 
 MAX_COUNTED_CHATS = 100
 SEQUENCE_CURSOR: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(ge=0, lt=2**31)])
-# The bounds keep a forged cursor within the range that converts to UTC.
-CursorTime = Annotated[AwareDatetime, Field(gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))]
-CHAT_CURSOR = TypeAdapter(tuple[CursorTime, UUID])
+
+_CHAT_ROWS = (
+    select(ConversationMember.peer_id, ConversationMember.last_message_at, ConversationMember.unread_count)
+    .add_columns(User, Message)
+    .select_from(ConversationMember)
+    .outerjoin(User, User.id == ConversationMember.peer_id)
+    .outerjoin(Message, Message.id == ConversationMember.last_message_id)
+    .where(User.hidden.is_not(True))
+    .options(load_only(*USER_SUMMARY_COLUMNS))
+)
 
 
 def list_chats(transaction: Transaction, *, user_id: UUID, page: PageParameters) -> Page[ChatSummary]:
-    last_message_at, peer_id = ConversationMember.last_message_at, ConversationMember.peer_id
-    statement = (
-        select(peer_id, last_message_at, ConversationMember.unread_count, User, Message)
-        .select_from(ConversationMember)
-        .outerjoin(User, User.id == peer_id)
-        .outerjoin(Message, Message.id == ConversationMember.last_message_id)
-        .where(ConversationMember.user_id == user_id, User.hidden.is_not(True))
-        .options(load_only(*USER_SUMMARY_COLUMNS))
-        .order_by(last_message_at.desc(), peer_id.desc())
-        .limit(page.limit + 1)
+    own_chats = force_index(_CHAT_ROWS, ConversationMember, CHAT_LIST_INDEX).where(
+        ConversationMember.user_id == user_id
     )
-    if page.cursor is not None:
-        cursor_time, cursor_peer_id = decode_cursor(page.cursor, CHAT_CURSOR)
-        is_tied = and_(last_message_at == cursor_time, peer_id < cursor_peer_id)
-        statement = statement.where(or_(last_message_at < cursor_time, is_tied))
+    statement = select_latest_page(own_chats, ConversationMember.last_message_at, ConversationMember.peer_id, page)
     rows, next_cursor = split_page(
         transaction.session.execute(statement).all(),
         limit=page.limit,
@@ -50,17 +47,20 @@ def list_chats(transaction: Transaction, *, user_id: UUID, page: PageParameters)
     )
     messages = build_chat_messages(transaction, [row.Message for row in rows if row.Message is not None])
     messages_by_id = {message.id: message for message in messages}
+    conversation_ids = [derive_conversation_id(user_id, row.peer_id) for row in rows]
+    listing_photos = load_listing_photos(transaction, conversation_ids=conversation_ids)
     items = [
         ChatSummary(
-            id=derive_conversation_id(user_id, row.peer_id),
+            id=conversation_id,
             peer_id=row.peer_id,
             peer=row.User and build_user_summary(row.User, public_url=transaction.public_url),
+            listing_photo=listing_photos.get(conversation_id),
             last_message=row.Message and messages_by_id[row.Message.id],
             last_message_at=row.last_message_at,
             # The messages of a deleted member were deleted with the account.
             unread_count=0 if row.User is None else row.unread_count,
         )
-        for row in rows
+        for conversation_id, row in zip(conversation_ids, rows, strict=True)
     ]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -94,16 +94,16 @@ def load_thread(transaction: Transaction, *, user_id: UUID, peer_id: UUID, listi
 
 def list_messages(transaction: Transaction, *, user_id: UUID, peer_id: UUID, page: PageParameters) -> Page[ChatMessage]:
     """Return the messages between the two users, newest first."""
+    if transaction.session.scalar(select(User.hidden).where(User.id == peer_id)):
+        raise NotFoundError("user_not_found", f"peer_id={peer_id} is hidden")
     statement = (
-        select(Message)
+        force_index(select(Message), Message, HISTORY_INDEX)
         .where(Message.conversation_id == derive_conversation_id(user_id, peer_id), ~Message.hidden)
         .order_by(Message.sequence.desc())
         .limit(page.limit + 1)
     )
     if page.cursor is not None:
         statement = statement.where(Message.sequence < decode_cursor(page.cursor, SEQUENCE_CURSOR))
-    if transaction.session.scalar(select(User.hidden).where(User.id == peer_id)):
-        raise NotFoundError("user_not_found", f"peer_id={peer_id} is hidden")
     rows = transaction.session.scalars(statement).all()
     messages, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda message: message.sequence)
     return Page(items=build_chat_messages(transaction, messages), next_cursor=next_cursor)

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -6,11 +6,13 @@ from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
 from lamella.breeding.models import Animal
+from lamella.chat.models import Conversation
 from lamella.chat.schemas import ListingReference
 from lamella.core.errors import NotFoundError
 from lamella.core.runtime import Transaction
 from lamella.listings.cards import load_listing_summaries
 from lamella.listings.models import Listing, ListingStatus
+from lamella.media.schemas import Photo, build_first_photo
 
 _PUBLIC_LISTING_IDS = (
     select(Listing.id)
@@ -25,6 +27,17 @@ def check_listing_breeder(session: Session, *, listing_id: UUID, member_ids: tup
     statement = select(Listing.id).where(Listing.id == listing_id, Listing.breeder_id.in_(member_ids))
     if session.scalar(statement) is None:
         raise NotFoundError("listing_not_found", f"listing_id={listing_id} belongs to neither member")
+
+
+def load_listing_photos(transaction: Transaction, *, conversation_ids: Sequence[UUID]) -> dict[UUID, Photo | None]:
+    """Return the first photo of each conversation's latest listing, if that listing is public."""
+    statement = (
+        _PUBLIC_LISTING_IDS.add_columns(Conversation.id.label("conversation_id"), Animal.photos)
+        .join(Conversation, Conversation.listing_id == Listing.id)
+        .where(Conversation.id.in_(conversation_ids))
+    )
+    rows = transaction.session.execute(statement)
+    return {row.conversation_id: build_first_photo(row.photos, public_url=transaction.public_url) for row in rows}
 
 
 def load_listing_references(

@@ -7,6 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from lamella.core.database import TABLE_OPTIONS, Base, create_exact_string_type
 from lamella.media.models import StoredPhoto
 
+CHAT_LIST_INDEX = "ix_conversation_member_latest"
+HISTORY_INDEX = "uq_message_sequence"
+
 
 class Conversation(Base):
     """Its row lock serializes every write to its messages and members."""
@@ -26,7 +29,7 @@ class ConversationMember(Base):
 
     __tablename__ = "conversation_member"
     __table_args__ = (
-        Index(None, "user_id", "last_message_at", "peer_id"),
+        Index(CHAT_LIST_INDEX, "user_id", "last_message_at", "peer_id"),
         Index(None, "user_id", "unread_count"),
         TABLE_OPTIONS,
     )
@@ -42,7 +45,7 @@ class ConversationMember(Base):
 class Message(Base):
     __tablename__ = "message"
     __table_args__ = (
-        UniqueConstraint("conversation_id", "sequence"),
+        UniqueConstraint("conversation_id", "sequence", name=HISTORY_INDEX),
         Index(None, "sender_id", "recipient_id", "read_at"),
         TABLE_OPTIONS,
     )

@@ -35,6 +35,8 @@ class ChatSummary(ApiModel):
     peer_id: UUID
     # None if the other member deleted their account.
     peer: UserSummary | None
+    # The first photo of the listing that the chat referred to last.
+    listing_photo: Photo | None
     last_message: ChatMessage | None
     last_message_at: datetime
     unread_count: int

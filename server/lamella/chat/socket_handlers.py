@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 from typing import Any, TypeVar
 
 import socketio
@@ -40,9 +41,12 @@ def register_socket_handlers(runtime: Runtime) -> None:
         await server.enter_room(socket_id, get_user_room(user_id))
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        await _run_transaction(
-            runtime, lambda transaction: connection_service.unregister_socket(transaction.session, socket_id=socket_id)
-        )
+        # An error would skip Socket.IO's own cleanup. A row that stays is removed when its session ends.
+        with suppress(ServiceUnavailableError):
+            await _run_transaction(
+                runtime,
+                lambda transaction: connection_service.unregister_socket(transaction.session, socket_id=socket_id),
+            )
 
     server.on("connect", handle_connect)
     server.on("disconnect", handle_disconnect)

@@ -6,10 +6,12 @@ from sqlalchemy.orm import Session, load_only
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS
 from lamella.blocks.models import Block
-from lamella.core.pagination import Page, PageParameters, select_newest_page, split_page
+from lamella.core.index_hints import force_index
+from lamella.core.pagination import Page, PageParameters, split_page
 from lamella.core.runtime import Transaction
+from lamella.core.time_pagination import select_latest_page
 from lamella.notifications.entries import build_inbox_entry
-from lamella.notifications.models import Notification
+from lamella.notifications.models import INBOX_INDEX, Notification
 from lamella.notifications.schemas import InboxEntry
 
 _IS_UNREAD = Notification.is_read == false()
@@ -23,9 +25,11 @@ _VISIBLE_NOTIFICATIONS = (
 
 
 def list_inbox_entries(transaction: Transaction, *, user_id: UUID, page: PageParameters) -> Page[InboxEntry]:
-    statement = select_newest_page(_VISIBLE_NOTIFICATIONS.where(Notification.user_id == user_id), Notification.id, page)
-    rows = transaction.session.execute(statement).all()
-    page_rows, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda row: row.Notification.id)
+    statement = force_index(_VISIBLE_NOTIFICATIONS, Notification, INBOX_INDEX).where(Notification.user_id == user_id)
+    rows = transaction.session.execute(select_latest_page(statement, Notification.created_at, Notification.id, page))
+    page_rows, next_cursor = split_page(
+        rows.all(), limit=page.limit, get_sort_key=lambda row: (row.Notification.created_at, row.Notification.id)
+    )
     items = [
         build_inbox_entry(row.Notification, actor=row.User, public_url=transaction.public_url) for row in page_rows
     ]

@@ -10,6 +10,7 @@ from lamella.media.models import StoredPhoto
 
 MAX_EXCERPT_LENGTH = 200
 MAX_PUSH_TOKEN_LENGTH = 512
+INBOX_INDEX = "ix_notification_inbox"
 
 
 class NotificationKind(StrEnum):
@@ -43,7 +44,7 @@ class NotificationPrefs(Base):
 class Notification(Base):
     __tablename__ = "notification"
     __table_args__ = (
-        Index(None, "user_id", "id"),
+        Index(INBOX_INDEX, "user_id", "created_at", "id"),
         Index(None, "user_id", "is_read"),
         Index(None, "parent_id", "user_id"),
         TABLE_OPTIONS,

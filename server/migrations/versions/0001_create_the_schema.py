@@ -262,9 +262,9 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_unicode_520_ci",
     )
     op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
+    op.create_index("ix_notification_inbox", "notification", ["user_id", "created_at", "id"], unique=False)
     op.create_index(op.f("ix_notification_parent_id_user_id"), "notification", ["parent_id", "user_id"], unique=False)
     op.create_index(op.f("ix_notification_subject_id"), "notification", ["subject_id"], unique=False)
-    op.create_index(op.f("ix_notification_user_id_id"), "notification", ["user_id", "id"], unique=False)
     op.create_index(op.f("ix_notification_user_id_is_read"), "notification", ["user_id", "is_read"], unique=False)
     op.create_table(
         "pairing",
@@ -733,7 +733,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["sender_id"], ["user.id"], name=op.f("fk_message_sender_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("conversation_id", "sequence", name=op.f("uq_message_conversation_id_sequence")),
+        sa.UniqueConstraint("conversation_id", "sequence", name="uq_message_sequence"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_unicode_520_ci",
     )
@@ -768,10 +768,7 @@ def upgrade() -> None:
         op.f("ix_conversation_member_last_message_id"), "conversation_member", ["last_message_id"], unique=False
     )
     op.create_index(
-        op.f("ix_conversation_member_user_id_last_message_at_peer_id"),
-        "conversation_member",
-        ["user_id", "last_message_at", "peer_id"],
-        unique=False,
+        "ix_conversation_member_latest", "conversation_member", ["user_id", "last_message_at", "peer_id"], unique=False
     )
     op.create_index(
         op.f("ix_conversation_member_user_id_unread_count"),

@@ -2,13 +2,14 @@ import pytest
 
 from tests.support.chats import create_message, list_messages
 from tests.support.listings import create_listing, hide_listing, update_listing
+from tests.support.photos import upload_photo
 from tests.support.sockets import get_refusal
 from tests.support.users import create_breeder
 
 
 @pytest.fixture
 def referenced_listing(keeper, breeder):
-    listing = create_listing(breeder, morphs=["Lilly White"])
+    listing = create_listing(breeder, morphs=["Lilly White"], photoUrls=[upload_photo(breeder)["url"]])
     create_message(keeper, breeder, listingId=listing["id"])
     return listing
 
@@ -21,6 +22,16 @@ def test_thread_keeps_listing_after_plain_message(keeper, breeder, referenced_li
     create_message(breeder, keeper)
 
     assert keeper.get(f"/chats/{breeder.user_id}").json()["listing"]["id"] == referenced_listing["id"]
+
+
+def test_chats_list_has_photo_of_listing(breeder, referenced_listing):
+    assert breeder.get("/chats").json()["items"][0]["listingPhoto"] == referenced_listing["photos"][0]
+
+
+def test_chats_list_omits_photo_of_withdrawn_listing(keeper, breeder, referenced_listing):
+    update_listing(breeder, referenced_listing, status="withdrawn")
+
+    assert keeper.get("/chats").json()["items"][0]["listingPhoto"] is None
 
 
 def test_sold_listing_is_marked_sold(keeper, breeder, referenced_listing):

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { View } from "react-native";
 
 import { PeerAvatar } from "@/components/chat/peer-avatar";
+import { PhotoImage } from "@/components/media/photo-image";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { HStack, VStack } from "@/components/ui/stack";
@@ -14,6 +15,8 @@ import { formatChatTime, getPeerName } from "@/utils/chat/chat-text";
 import { joinWithCommas } from "@/utils/join-text";
 
 const MAX_SHOWN_COUNT = 99;
+const PICTURE_SIZE = 60;
+const OVERLAPPED_PICTURE_SIZE = 40;
 
 export function ChatRow({ row }: { row: ChatRowContent }) {
   const styles = useStyles();
@@ -29,7 +32,10 @@ export function ChatRow({ row }: { row: ChatRowContent }) {
       onPress={() => router.push(`/chats/${row.peerId}`)}
       style={styles.row}
     >
-      <PeerAvatar peer={row.peer} size={56} />
+      <View style={styles.pictures}>
+        <PeerAvatar peer={row.peer} size={row.listingPhoto ? OVERLAPPED_PICTURE_SIZE : PICTURE_SIZE} />
+        {row.listingPhoto && <PhotoImage photo={row.listingPhoto} style={styles.listingPhoto} />}
+      </View>
       <VStack gap="xs" isFlexible>
         <HStack gap="sm">
           <AppText variant="emphasis" numberOfLines={1} style={styles.name}>
@@ -63,6 +69,17 @@ export function ChatRow({ row }: { row: ChatRowContent }) {
 
 const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: "row", alignItems: "center", gap: spacingScale.md, padding: spacingScale.md },
+  pictures: { width: PICTURE_SIZE, height: PICTURE_SIZE },
+  listingPhoto: {
+    position: "absolute",
+    right: -spacingScale.xs,
+    bottom: -spacingScale.xs,
+    width: OVERLAPPED_PICTURE_SIZE,
+    height: OVERLAPPED_PICTURE_SIZE,
+    borderRadius: radiusScale.thumbnail,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   name: { flex: 1 },
   preview: { flex: 1, fontSize: 14, lineHeight: 19 },
   count: {

@@ -32,11 +32,6 @@ export function MessageList({ chat, thread }: { chat: ChatThreadState; thread: C
   const { pressMessage, openMenu, menu, viewer } = useMessageGestures(chat);
   const { messages, messagesQuery } = chat;
 
-  function loadEarlierMessages(): void {
-    const { hasNextPage, isFetchingNextPage, isFetchNextPageError } = messagesQuery;
-    if (hasNextPage && !isFetchingNextPage && !isFetchNextPageError) void messagesQuery.fetchNextPage();
-  }
-
   return (
     <View style={styles.container} onLayout={(event) => setTopOffset(event.nativeEvent.layout.y)}>
       <GiftedChat<ThreadMessage>
@@ -65,7 +60,7 @@ export function MessageList({ chat, thread }: { chat: ChatThreadState; thread: C
         listProps={{
           // The list is inverted, so its footer is at the top.
           ListFooterComponent: <ThreadStart peer={thread.peer} query={messagesQuery} isEmpty={messages.length === 0} />,
-          onEndReached: loadEarlierMessages,
+          onEndReached: chat.loadEarlierMessages,
           onEndReachedThreshold: 1,
           initialNumToRender: 20,
           contentContainerStyle: styles.content,

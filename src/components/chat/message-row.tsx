@@ -58,7 +58,12 @@ export function MessageRow({ message, nextMessage, isOwn, thread, onPress, onLon
         {caption ? (
           <HStack gap="xs" style={styles.caption}>
             {isUnsent && <Icon name="alert-circle" size={14} color="destructive" />}
-            <AppText variant="caption" color={isUnsent ? "destructive" : "mutedForeground"} style={styles.captionText}>
+            <AppText
+              variant="caption"
+              color={isUnsent ? "destructive" : "mutedForeground"}
+              align="right"
+              style={styles.captionText}
+            >
               {caption}
             </AppText>
           </HStack>

@@ -35,7 +35,7 @@ export function ThreadStart({ peer, query, isEmpty }: ThreadStartProps) {
         <VStack gap="sm" align="center" style={styles.padded}>
           <PeerAvatar peer={peer} size={80} />
           <AppText variant="sectionTitle" align="center">
-            {t("chat.intro.title", { name: peer.name })}
+            {peer.name}
           </AppText>
           <AppText color="mutedForeground" align="center">
             {t(isBreeder ? "chat.intro.breeder" : "chat.intro.keeper")}

@@ -21,7 +21,7 @@ const TOGGLE_ROWS = [
 
 export function NotificationSettingsScreen() {
   return (
-    <StackScreen title={t("notifications.settings.title")} offlineText={t("common.offlineForm")}>
+    <StackScreen title={t("notifications.title")} offlineText={t("common.offlineForm")}>
       <ScrollContent>
         <PermissionCard />
         <ContentSection title={t("notifications.settings.heading")}>

@@ -21,9 +21,17 @@ export interface ChatThreadState {
   /** The history and the outbox, newest first. */
   messages: ThreadMessage[];
   reloadThread: () => void;
+  loadEarlierMessages: () => void;
   sendMessages: (contents: MessageContent[]) => void;
   retryMessages: () => void;
   discardMessage: (messageId: string) => void;
+}
+
+async function fetchEarlierPage(query: PagedQuery<ChatMessage>): Promise<void> {
+  if (!query.hasNextPage || query.isFetchNextPageError) return;
+  // A page fetch would cancel a running refetch, which brings the messages that were missed.
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
 }
 
 /** `listingId` is the listing that the user came from. The next message refers to it, unless the chat already does. */
@@ -59,6 +67,7 @@ export function useChatThread(peerId: string, listingId: string | undefined): Ch
     messagesQuery,
     messages,
     reloadThread: () => void Promise.all([threadQuery.refetch(), messagesQuery.refetch()]),
+    loadEarlierMessages: () => void fetchEarlierPage(messagesQuery),
     sendMessages,
     retryMessages() {
       retryFailedMessages(userId);

@@ -7,7 +7,7 @@ import type { InboxEntry } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useEggReminderSchedule } from "@/hooks/notifications/use-egg-reminder-schedule";
-import { INBOX_QUERY_KEY } from "@/hooks/notifications/use-inbox";
+import { INBOX_QUERY_KEY, useInboxActions } from "@/hooks/notifications/use-inbox";
 import { useApi } from "@/hooks/use-api";
 import { useIsAppActive } from "@/hooks/use-is-app-active";
 import { useServices } from "@/hooks/use-services";
@@ -46,7 +46,7 @@ function useSocketPushes(): void {
   const showEntry = useEffectEvent((entry: InboxEntry) => {
     const content = describeInboxEntry(entry, account.slug);
     const isThreadOpen = entry.kind === "chat" && isAppActive && pathname === content.path;
-    if (!isThreadOpen && !isScheduledOnDevice(account.id, entry)) void push.show(content);
+    if (!isThreadOpen && !isScheduledOnDevice(account.id, entry)) void push.show(content, entry.id);
   });
 
   useEffect(() => {
@@ -64,7 +64,16 @@ function useSocketPushes(): void {
 
 function usePushTaps(): void {
   const { push } = useServices();
-  useEffect(() => push.onReceive(({ path, isTapped }) => (isTapped ? router.navigate(path) : refreshInbox())), [push]);
+  const { markEntryRead } = useInboxActions();
+  useEffect(
+    () =>
+      push.onReceive(({ path, entryId, isTapped }) => {
+        if (!isTapped) return refreshInbox();
+        if (entryId) markEntryRead(entryId);
+        router.navigate(path);
+      }),
+    [push, markEntryRead],
+  );
 }
 
 function useSignOutCleanup(): void {

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { z } from "zod";
 
 import { t } from "@/i18n";
 import type { Push, PushPermission } from "@/services/push";
@@ -7,6 +8,8 @@ import type { NotificationContent } from "@/utils/notifications/notification-con
 
 const ACTIVITY_CHANNEL_ID = "activity";
 const EGG_CHANNEL_ID = "eggs";
+
+const notificationDataSchema = z.object({ path: z.string(), entryId: z.string().optional() });
 
 /** Android shows neither a notification nor the permission prompt before a channel exists. */
 async function createChannels(): Promise<void> {
@@ -24,14 +27,17 @@ function convertPermission({ granted, canAskAgain }: Notifications.NotificationP
   return canAskAgain ? "undetermined" : "denied";
 }
 
-function convertContent({ title, body, path }: NotificationContent): Notifications.NotificationContentInput {
-  return { title, body, data: { path }, sound: true };
+function convertContent(
+  { title, body, path }: NotificationContent,
+  entryId?: string,
+): Notifications.NotificationContentInput {
+  return { title, body, data: entryId ? { path, entryId } : { path }, sound: true };
 }
 
 const subscribeToNotifications: Push["onReceive"] = (listener) => {
   function reportNotification(notification: Notifications.Notification, isTapped: boolean): void {
-    const path = notification.request.content.data?.path;
-    if (typeof path === "string") listener({ path, isTapped });
+    const { data } = notificationDataSchema.safeParse(notification.request.content.data);
+    if (data) listener({ ...data, isTapped });
   }
 
   function reportTap({ notification }: Notifications.NotificationResponse): void {
@@ -70,12 +76,12 @@ export const devicePush: Push = {
     return typeof token?.data === "string" ? token.data : null;
   },
   onReceive: subscribeToNotifications,
-  async show(content) {
+  async show(content, entryId) {
     if (!(await Notifications.getPermissionsAsync()).granted) return;
     await createChannels();
     await Notifications.scheduleNotificationAsync({
       identifier: content.path,
-      content: convertContent(content),
+      content: convertContent(content, entryId),
       trigger: { channelId: ACTIVITY_CHANNEL_ID },
     });
   },

@@ -1,10 +1,11 @@
-import type { ChatSummary, UserSummary } from "@/api/schema";
+import type { ChatSummary, Photo, UserSummary } from "@/api/schema";
 import { t } from "@/i18n";
 import type { OutboxEntry } from "@/utils/chat/outbox-entry";
 
 export interface ChatRowContent {
   peerId: string;
   peer: UserSummary | null;
+  listingPhoto?: Photo | null;
   preview: string;
   time: string;
   unreadCount: number;
@@ -25,13 +26,14 @@ function convertOutboxEntry({ recipient, text, createdAt, status }: OutboxEntry)
 
 /** Returns the row of `chat`. It previews a message in the outbox if that is newer than the last stored one. */
 export function buildChatRow(chat: ChatSummary, outboxEntries: readonly OutboxEntry[]): ChatRowContent {
-  const { peerId, peer, lastMessageAt, unreadCount } = chat;
+  const { peerId, peer, listingPhoto, lastMessageAt, unreadCount } = chat;
   const entry = outboxEntries.findLast(({ recipient }) => recipient.id === peerId);
   if (entry && new Date(entry.createdAt) > new Date(lastMessageAt))
-    return { ...convertOutboxEntry(entry), peer, unreadCount };
+    return { ...convertOutboxEntry(entry), peer, listingPhoto, unreadCount };
   return {
     peerId,
     peer,
+    listingPhoto,
     preview: formatPreview(chat),
     time: lastMessageAt,
     unreadCount,

@@ -58,8 +58,12 @@ export function buildThreadMessages(
   const receiptMessages = [ownMessages[0], ownMessages.find((message) => message.readAt !== null)];
   // A message whose acknowledgement was lost is in both lists until it is resent.
   const unsentEntries = outboxEntries.filter((entry) => !ownMessages.some((message) => message.id === entry.id));
-  return [
-    ...unsentEntries.map((entry) => convertOutboxEntry(userId, entry)).reverse(),
-    ...history.map((message) => convertChatMessage(message, receiptMessages.includes(message))),
-  ];
+  const messages = history.map((message) => convertChatMessage(message, receiptMessages.includes(message)));
+  for (const entry of unsentEntries) {
+    const unsentMessage = convertOutboxEntry(userId, entry);
+    // A refused message stays where it was written. Any other one will be stored after the whole history.
+    const laterCount = messages.filter(({ createdAt }) => createdAt > unsentMessage.createdAt).length;
+    messages.splice(entry.status === "refused" ? laterCount : 0, 0, unsentMessage);
+  }
+  return messages;
 }

@@ -11,7 +11,7 @@ import { buildInboxEntry } from "@/test/factories/chat";
 import { buildEgg, buildPairWithClutch, preloadRecords } from "@/test/factories/records";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
 import { socketServer } from "@/test/fake-socket";
-import { renderWithProviders } from "@/test/render";
+import { renderApp, renderWithProviders } from "@/test/render";
 
 const EXPECTED_HATCH = "2099-06-30";
 const ALL_TOGGLES_ON = { chat: true, reviews: true, lounge: true, eggs: true, daily: true };
@@ -92,6 +92,26 @@ it("opens the subject of a tapped push", async () => {
   await act(() => push.tapPush("/eggs"));
 
   expect(view.getPathname()).toBe("/eggs");
+});
+
+it("marks the inbox entry of a tapped push as read", async () => {
+  const { push, requests } = await renderSettings("granted");
+
+  await act(() => push.tapPush("/eggs", "entry-1"));
+
+  expect(requests.map(({ route }) => route)).toContain("POST /notifications/entry-1/read");
+});
+
+it("opens the subject of the tap that launched the app", async () => {
+  const push = createFakePush();
+  push.onReceive = (listener) => {
+    listener({ path: "/chats/user-2", isTapped: true });
+    return () => undefined;
+  };
+
+  const { view } = await renderApp("/", { services: { push } });
+
+  await waitFor(() => expect(view.getPathname()).toBe("/chats/user-2"));
 });
 
 describe("with scheduled reminders", () => {

@@ -6,6 +6,7 @@ const chat: ChatSummary = {
   id: "conversation-1",
   peerId: peer.id,
   peer,
+  listingPhoto: null,
   lastMessage: buildChatMessage(),
   lastMessageAt: "2026-06-15T16:30:00Z",
   unreadCount: 0,

@@ -9,6 +9,14 @@ it("puts unsent messages before the history, newest first", () => {
   expect(messages.map((message) => message._id)).toEqual(["second", "first", "stored"]);
 });
 
+it("keeps a refused message behind later stored ones", () => {
+  const refusedEntry = buildOutboxEntry({ id: "refused", status: "refused", createdAt: "2026-06-14T10:00:00Z" });
+
+  const messages = buildThreadMessages("user-1", [buildChatMessage({ id: "stored" })], [refusedEntry]);
+
+  expect(messages.map((message) => message._id)).toEqual(["stored", "refused"]);
+});
+
 it("lists a stored message once while it is still in the outbox", () => {
   const messages = buildThreadMessages(
     "user-1",
