@@ -16,7 +16,12 @@ function calculateHatchDate(ageMonths: number): string {
 async function seedTwoListings(apiUrl: string): Promise<TestUser> {
   const breeder = await createBreeder(apiUrl);
   await seedListing(breeder, { morphs: ["Harlequin"], sex: "male", hatchDate: calculateHatchDate(4), price: "165" });
-  await seedListing(breeder, { morphs: ["Lilly White"], sex: "female", hatchDate: calculateHatchDate(14), price: "1480" });
+  await seedListing(breeder, {
+    morphs: ["Lilly White"],
+    sex: "female",
+    hatchDate: calculateHatchDate(14),
+    price: "1480",
+  });
   return breeder;
 }
 

@@ -6,11 +6,13 @@ from decimal import Decimal
 from uuid import UUID
 
 from lamella.breeding.models import Sex
-from lamella.catalog.morphs import parse_morph
+from lamella.catalog.morphs import ParsedMorph, parse_morph
 from lamella.catalog.service import SPECIES_BY_ID
 from lamella.core.schemas import MAX_NAME_LENGTH
 from lamella.search.keys import build_key, build_species_key, list_suffixes
 from lamella.search.models import NameKind
+
+NORMAL_MORPH_NAME = "Normal"
 
 RowValues = dict[str, object]
 
@@ -36,7 +38,7 @@ def build_listing_rows(document: ListingDocument) -> list[RowValues]:
 
 def build_morph_rows(document: ListingDocument) -> list[RowValues]:
     attributes = _build_attributes(document)
-    morphs = [parse_morph(text, species=document.species) for text in document.morphs]
+    morphs = _parse_morphs(document)
     rows_by_key: dict[str, RowValues] = {}
     # Visual forms come first, so a trait that is both visual and het counts as visual.
     for morph in sorted(morphs, key=lambda morph: morph.is_het):
@@ -49,7 +51,7 @@ def build_morph_rows(document: ListingDocument) -> list[RowValues]:
 
 def build_custom_name_rows(document: ListingDocument) -> list[RowValues]:
     """Return the rows for the traits and the species of `document` that the catalogue lacks."""
-    morphs = [parse_morph(text, species=document.species) for text in document.morphs]
+    morphs = _parse_morphs(document)
     custom_names = [(NameKind.MORPH, morph.matching_names[0]) for morph in morphs if not morph.is_in_catalog]
     if document.species not in SPECIES_BY_ID:
         custom_names.append((NameKind.SPECIES, document.species))
@@ -66,6 +68,14 @@ def build_shop_name_rows(*, breeder_id: UUID, name: str) -> list[RowValues]:
         {"suffix": suffix, "kind": NameKind.SHOP, "key": str(breeder_id), "name": name, "breeder_id": breeder_id}
         for suffix in list_suffixes(name)
     ]
+
+
+def _parse_morphs(document: ListingDocument) -> list[ParsedMorph]:
+    """Parse the morphs of `document`. Without a visual one, it is found as Normal, the title of its card."""
+    morphs = [parse_morph(text, species=document.species) for text in document.morphs]
+    if all(morph.is_het for morph in morphs):
+        morphs.append(parse_morph(NORMAL_MORPH_NAME, species=document.species))
+    return morphs
 
 
 def _build_attributes(document: ListingDocument) -> RowValues:

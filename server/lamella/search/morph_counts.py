@@ -12,12 +12,12 @@ from lamella.search.index_scans import build_conditions, select_matching_ids
 from lamella.search.keys import build_key, resolve_morph_name
 from lamella.search.models import SearchMorph
 from lamella.search.schemas import MorphCount, MorphCountParameters, MorphCounts, MorphMatch
-from lamella.search.service import MAX_RESULT_COUNT
 from lamella.search.suggestions import suggest_morphs
 
 # Counting every morph would read the whole index. A sample of the results, with this many listings for each
 # requested morph, decides which morphs are counted.
 SAMPLE_SIZE_PER_MORPH = 30
+MAX_COUNT_PER_MORPH = 500
 
 
 def count_morphs(transaction: Transaction, *, parameters: MorphCountParameters, viewer: User) -> MorphCounts:
@@ -49,7 +49,7 @@ def _rank_morph_names(session: Session, *, criteria: Criteria, sample_size: int)
         select(func.min(SearchMorph.name))
         .join(sample, sample.c.listing_id == SearchMorph.listing_id)
         .group_by(SearchMorph.morph_key)
-        .order_by(func.count().desc(), SearchMorph.morph_key)
+        .order_by(func.count().desc(), func.max(SearchMorph.listing_id).desc(), SearchMorph.morph_key)
     )
     return list(session.scalars(statement if criteria.include_hets else statement.where(~SearchMorph.is_het)))
 
@@ -58,13 +58,13 @@ def _count_each_morph(session: Session, *, names: Iterable[str], criteria: Crite
     names_by_key = {build_key(name): name for name in names}
     if not names_by_key:
         return []
-    matches = select(1).where(*build_conditions(SearchMorph, criteria)).limit(MAX_RESULT_COUNT + 1)
+    matches = select(1).where(*build_conditions(SearchMorph, criteria)).limit(MAX_COUNT_PER_MORPH + 1)
     count_columns = [
         select(func.count()).select_from(matches.where(SearchMorph.morph_key == key).subquery()).scalar_subquery()
         for key in names_by_key
     ]
     row_counts = session.execute(select(*count_columns)).one()
     return [
-        MorphCount(name=name, count=min(row_count, MAX_RESULT_COUNT), is_capped=row_count > MAX_RESULT_COUNT)
+        MorphCount(name=name, count=min(row_count, MAX_COUNT_PER_MORPH), is_capped=row_count > MAX_COUNT_PER_MORPH)
         for name, row_count in zip(names_by_key.values(), row_counts, strict=True)
     ]

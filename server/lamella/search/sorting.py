@@ -1,18 +1,18 @@
 """Keyset paging over index scans. The listing id breaks ties, and unknown ages come last in both directions."""
 
-from collections.abc import Callable
-from dataclasses import dataclass
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass, replace
 from datetime import date
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Select, and_, asc, desc, or_, select, true, union
+from sqlalchemy import CompoundSelect, Select, SQLColumnExpression, and_, literal_column, or_, select, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from lamella.core.pagination import decode_cursor
 from lamella.search.index_scans import Condition, IndexScan
-from lamella.search.models import SearchRow
+from lamella.search.models import SearchMorph, SearchRow
 from lamella.search.schemas import ListingSort, PriceBound
 
 SortValue = UUID | PriceBound | date | None
@@ -24,59 +24,66 @@ SortKey = tuple[SortValue, UUID]
 class SortOrder:
     get_column: Callable[[type[SearchRow]], InstrumentedAttribute[Any]]
     cursor_type: TypeAdapter[SortKey]
-    is_descending: bool
+    morph_index_name: str
+    is_descending: bool = False
+
+    def build_ordering(self, *columns: SQLColumnExpression[Any]) -> list[SQLColumnExpression[Any]]:
+        return [column.desc() if self.is_descending else column.asc() for column in columns]
+
+    def build_after_condition(self, column: SQLColumnExpression[Any], value: SortValue) -> Condition:
+        return column < value if self.is_descending else column > value
 
 
-_ID_CURSOR = TypeAdapter[SortKey](tuple[UUID, UUID])
-_PRICE_CURSOR = TypeAdapter[SortKey](tuple[PriceBound, UUID])
-_DATE_CURSOR = TypeAdapter[SortKey](tuple[date | None, UUID])
+_BY_ID = SortOrder(lambda table: table.listing_id, TypeAdapter(tuple[UUID, UUID]), "ix_search_morph_newest")
+_BY_PRICE = SortOrder(lambda table: table.price, TypeAdapter(tuple[PriceBound, UUID]), "ix_search_morph_price")
+_BY_DATE = SortOrder(lambda table: table.hatch_date, TypeAdapter(tuple[date | None, UUID]), "ix_search_morph_age")
 
 SORT_ORDERS = {
-    ListingSort.NEWEST: SortOrder(lambda table: table.listing_id, _ID_CURSOR, is_descending=True),
-    ListingSort.PRICE_ASC: SortOrder(lambda table: table.price, _PRICE_CURSOR, is_descending=False),
-    ListingSort.PRICE_DESC: SortOrder(lambda table: table.price, _PRICE_CURSOR, is_descending=True),
-    ListingSort.AGE_ASC: SortOrder(lambda table: table.hatch_date, _DATE_CURSOR, is_descending=True),
-    ListingSort.AGE_DESC: SortOrder(lambda table: table.hatch_date, _DATE_CURSOR, is_descending=False),
+    ListingSort.NEWEST: replace(_BY_ID, is_descending=True),
+    ListingSort.PRICE_ASC: _BY_PRICE,
+    ListingSort.PRICE_DESC: replace(_BY_PRICE, is_descending=True),
+    ListingSort.AGE_ASC: replace(_BY_DATE, is_descending=True),
+    ListingSort.AGE_DESC: _BY_DATE,
 }
 
 
 def select_sort_keys(
     scans: list[IndexScan], *, sort: ListingSort, cursor: str | None, limit: int
-) -> Select[SortValue, UUID]:
+) -> CompoundSelect[SortValue, UUID]:
     """Select the sort keys of the first `limit` listings after `cursor` in the union of `scans`."""
     order = SORT_ORDERS[sort]
-    apply_direction = desc if order.is_descending else asc
     last_key = None if cursor is None else decode_cursor(cursor, order.cursor_type)
-
-    statements = []
-    for scan in scans:
-        column = order.get_column(scan.table)
-        statement = select(column.label("sort_value"), scan.table.listing_id).where(*scan.conditions)
-        statement = statement.order_by(apply_direction(column), apply_direction(scan.table.listing_id)).limit(limit)
-        statements += [statement.where(condition) for condition in _list_ranges_after(last_key, scan.table, order)]
-
-    sort_value, listing_id = union(*statements).subquery().c
-    ordering = (sort_value.is_(None), apply_direction(sort_value), apply_direction(listing_id))
-    return select(sort_value, listing_id).order_by(*ordering).limit(limit)
+    statements = [statement.limit(limit) for scan in scans for statement in _select_ranges(scan, order, last_key)]
+    ordering = order.build_ordering(literal_column("sort_value"), literal_column("listing_id"))
+    return union(*statements).order_by(literal_column("sort_value").is_(None), *ordering).limit(limit)
 
 
-def _list_ranges_after(last_key: SortKey | None, table: type[SearchRow], order: SortOrder) -> list[Condition]:
-    """Return the index ranges that follow `last_key`. NULL values are a range of their own."""
+def _select_ranges(scan: IndexScan, order: SortOrder, last_key: SortKey | None) -> Iterator[Select[SortValue, UUID]]:
+    """Yield the ordered index ranges of `scan` that follow `last_key`: the known sort values, then the NULLs."""
+    value_column, id_column = order.get_column(scan.table), scan.table.listing_id
+    rows = select(value_column.label("sort_value"), id_column).where(*scan.conditions)
+    if scan.table is SearchMorph:
+        # Without the hint, MySQL may read all rows of the morph from another index and sort them.
+        rows = rows.with_hint(SearchMorph, f"FORCE INDEX ({order.morph_index_name})")
+    last_value, last_id = last_key or (None, None)
 
-    def build_after_condition(compared_column: InstrumentedAttribute[Any], value: SortValue) -> Condition:
-        return compared_column < value if order.is_descending else compared_column > value
+    if last_id is not None and last_value is None:
+        rows = rows.where(order.build_after_condition(id_column, last_id))
+    else:
+        condition = _build_known_range_condition(scan.table, order, last_key)
+        yield rows.where(condition).order_by(*order.build_ordering(value_column, id_column))
+    if value_column is scan.table.hatch_date:
+        # With `value_column` in its ORDER BY, MySQL would sort the whole range.
+        yield rows.where(value_column.is_(None)).order_by(*order.build_ordering(id_column))
 
-    column = order.get_column(table)
-    is_nullable = column is table.hatch_date
+
+def _build_known_range_condition(table: type[SearchRow], order: SortOrder, last_key: SortKey | None) -> Condition:
+    value_column = order.get_column(table)
     if last_key is None:
-        return [column.is_not(None), column.is_(None)] if is_nullable else [true()]
-
+        return value_column.is_not(None)
     last_value, last_id = last_key
-    has_later_id = build_after_condition(table.listing_id, last_id)
-    if column is table.listing_id:
-        return [has_later_id]
-    if last_value is None:
-        return [and_(column.is_(None), has_later_id)]
+    has_later_id = order.build_after_condition(table.listing_id, last_id)
+    if value_column is table.listing_id:
+        return has_later_id
     # A row comparison, `(a, b) > (x, y)`, would not use the index.
-    has_later_key = or_(build_after_condition(column, last_value), and_(column == last_value, has_later_id))
-    return [has_later_key, column.is_(None)] if is_nullable else [has_later_key]
+    return or_(order.build_after_condition(value_column, last_value), and_(value_column == last_value, has_later_id))

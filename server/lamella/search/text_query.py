@@ -26,6 +26,10 @@ class Requirement:
     breeder_ids: set[UUID] = field(default_factory=set)
     sexes: set[str] = field(default_factory=set)
 
+    @property
+    def has_only_shops(self) -> bool:
+        return not (self.morph_keys or self.species_keys or self.sexes)
+
     def add_alternative(self, kind: NameKind, key: str) -> None:
         match kind:
             case NameKind.MORPH:
@@ -52,7 +56,7 @@ def split_phrases(query: str) -> list[str]:
 
 
 def resolve_query(session: Session, *, query: str) -> list[Requirement]:
-    """Return one requirement for each phrase of `query`, in at most one statement."""
+    """Return the requirements of the phrases of `query`, in at most one statement."""
     requirements = {phrase: _resolve_in_catalog(phrase) for phrase in split_phrases(query)}
     if not requirements:
         return []
@@ -63,7 +67,14 @@ def resolve_query(session: Session, *, query: str) -> list[Requirement]:
         for phrase, requirement in requirements.items():
             if suffix.startswith(phrase):
                 requirement.add_alternative(kind, key)
-    return list(requirements.values())
+    return _merge_shop_requirements(list(requirements.values()))
+
+
+def _merge_shop_requirements(requirements: list[Requirement]) -> list[Requirement]:
+    """Intersect the requirements that only shops meet, because one word of a shop's name can match hundreds."""
+    shop_id_sets = [requirement.breeder_ids for requirement in requirements if requirement.has_only_shops]
+    others = [requirement for requirement in requirements if not requirement.has_only_shops]
+    return [Requirement(breeder_ids=set.intersection(*shop_id_sets)), *others] if shop_id_sets else others
 
 
 def _resolve_in_catalog(phrase: str) -> Requirement:

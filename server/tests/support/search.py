@@ -29,7 +29,7 @@ TRAITS_BY_MORPH = {
     },
     "Viper gecko": {"Starlight": {"Starlight"}, "Tangerine": {"Tangerine"}},
 }
-TRAITS = ["Lilly White", "Cappuccino", "Axanthic", "Tangerine", "Mack Snow", "Super Snow", "Eclipse", "Starlight"]
+TRAITS = ["Lilly White", "Cappuccino", "Axanthic", "Tangerine", "Mack Snow", "Super Snow", "Eclipse", "Normal"]
 SHOP_NAMES = ["Fern Hollow", "Tangerine Dream"]
 SEXES = ["male", "female", "unsexed"]
 PRICES = ["99.50", "100", "100.50", "480"]
@@ -138,6 +138,8 @@ def sort_in_memory(listings, sort):
 
 def matches_names(listing, filters):
     traits = {trait for morph in listing["morphs"] for trait in TRAITS_BY_MORPH[listing["species"]][morph]}
+    if all(trait.startswith("het ") for trait in traits):
+        traits.add("Normal")
     traits = {trait.removeprefix("het ") for trait in traits if filters["includeHets"] or not trait.startswith("het ")}
     combine_matches = all if filters["morphMatch"] == "all" else any
     has_morphs = "morph" not in filters or combine_matches(morph in traits for morph in filters["morph"])

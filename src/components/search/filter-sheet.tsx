@@ -21,7 +21,7 @@ export function FilterSheet({ group, isOpen, onClose }: SheetState & { group?: F
 
   return (
     <Sheet
-      title={group ? t(`search.filters.groups.${group}`) : t("search.filters.title")}
+      title={group ? t(`search.filters.groupTitles.${group}`) : t("search.filters.title")}
       isOpen={isOpen}
       onClose={onClose}
       accessory={<TextButton label={t("common.clear")} onPress={() => form.clearGroups(groups)} />}

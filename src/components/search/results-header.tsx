@@ -16,7 +16,7 @@ export function ResultsHeader({ listingCount }: { listingCount: ListingCount | u
   const alertAction = useAlertAction(filters);
   const countTextKey = isFiltered ? "search.results.matching" : "search.results.available";
   return (
-    <HStack style={styles.row}>
+    <HStack justify="flex-end" style={styles.row}>
       <AppText variant="overline" color="mutedForeground" aria-live="polite" style={styles.count}>
         {listingCount && t(countTextKey, getCountTextValues(listingCount))}
       </AppText>
