@@ -12,7 +12,7 @@ const FADE_DURATION_MS = 180;
 interface PhotoImageProps {
   /** Without a photo, the gecko foot shows on a tint. */
   photo: PhotoDraft | null | undefined;
-  /** Loads the full-size file instead of the thumbnail. */
+  /** Loads the full-size file over the thumbnail, which a card has usually cached. */
   isFullSize?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -29,15 +29,27 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps) {
     if (isLocalPhoto(photo))
       return <Image alt="" source={files.getFileUri(photo.localPath)} style={StyleSheet.absoluteFill} />;
     return (
-      <Image
-        alt=""
-        source={isFullSize ? photo.url : photo.thumbnailUrl}
-        placeholder={{ thumbhash: photo.thumbhash }}
-        placeholderContentFit="cover"
-        recyclingKey={photo.url}
-        transition={FADE_DURATION_MS}
-        style={StyleSheet.absoluteFill}
-      />
+      <>
+        {" "}
+        <Image
+          alt=""
+          source={photo.thumbnailUrl}
+          placeholder={{ thumbhash: photo.thumbhash }}
+          placeholderContentFit="cover"
+          recyclingKey={photo.url}
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+        {isFullSize && (
+          <Image
+            alt=""
+            source={photo.url}
+            recyclingKey={photo.url}
+            transition={FADE_DURATION_MS}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </>
     );
   }
 
