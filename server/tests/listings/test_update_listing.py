@@ -1,5 +1,9 @@
+from uuid import UUID
+
 import pytest
 
+from lamella.notifications.models import NotificationKind
+from lamella.notifications.service import notify_users
 from tests.support.listings import create_listing, patch_listing, post_listing, update_listing
 from tests.support.records import create_animals, get_record, patch_animal
 from tests.support.responses import get_error
@@ -95,3 +99,14 @@ def test_deleting_the_animal_withdraws_its_listing(breeder, status):
     breeder.delete(f"/animals/{listing['animalId']}")
 
     assert get_listing(breeder, listing)["status"] == "withdrawn"
+
+
+def test_withdrawal_deletes_the_alerts_of_the_listing(runtime, keeper, breeder):
+    listing = create_listing(breeder)
+    with runtime.open_transaction() as transaction:
+        alert = {"kind": NotificationKind.SAVED_SEARCH, "subject_id": UUID(listing["id"]), "text": "Flame"}
+        notify_users(transaction, user_ids=[UUID(keeper.user_id)], **alert)
+
+    update_listing(breeder, listing, status="withdrawn")
+
+    assert keeper.get("/notifications").json()["items"] == []

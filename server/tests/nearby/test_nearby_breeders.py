@@ -99,7 +99,8 @@ def test_no_response_has_the_coordinates_of_a_keeper(client):
     keeper.put(f"/me/saved-listings/{listing['id']}").raise_for_status()
     keeper.put(f"/breeders/{breeder.slug}/review", json={"stars": 5, "text": "A healthy gecko."}).raise_for_status()
     paths = ["/nearby-breeders?lat=45.52&lng=-122.68", f"/listings/{listing['id']}", "/me/listings", "/notifications"]
-    paths += [f"/breeders/{breeder.slug}", f"/breeders/{breeder.slug}/reviews"]
+    paths += [f"/breeders/{breeder.slug}", f"/breeders/{breeder.slug}/reviews", f"/b/{breeder.slug}"]
+    paths += [f"/l/{listing['id']}", f"/chats/{keeper.user_id}"]
 
     assert [path for path in paths if "122.63" in breeder.get(path).raise_for_status().text] == []
 
