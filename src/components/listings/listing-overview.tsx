@@ -63,14 +63,14 @@ function ListingHeading({ listing }: { listing: ListingSummary }) {
   const speciesName = useSpeciesName(listing.species);
   return (
     <VStack>
-      <HStack justify="space-between" style={styles.titleRow}>
-        <AppText role="heading" variant="headline" numberOfLines={3} style={styles.shrinking}>
+      <HStack align="flex-start" style={styles.titleRow}>
+        <AppText role="heading" variant="headline" numberOfLines={3} style={styles.title}>
           {formatMorphTitle(listing.morphs)}
         </AppText>
         <AppText variant="numericLarge">{formatPrice(listing.price, listing.currency)}</AppText>
       </HStack>
       <HStack gap="sm" align="flex-start" justify="space-between">
-        <AppText color="mutedForeground" style={styles.shrinking}>
+        <AppText color="mutedForeground" style={styles.species}>
           {speciesName}
           {species && <Text style={styles.scientificName}> · {species.scientificName}</Text>}
         </AppText>
@@ -81,8 +81,9 @@ function ListingHeading({ listing }: { listing: ListingSummary }) {
 }
 
 const styles = StyleSheet.create({
-  // The price moves below a title that needs the whole line.
   titleRow: { flexWrap: "wrap", columnGap: spacingScale.md },
-  shrinking: { flexShrink: 1 },
+  // A price that would leave the title less than this moves below it.
+  title: { flexGrow: 1, flexBasis: "65%" },
+  species: { flexShrink: 1 },
   scientificName: { fontFamily: fontFamilies.italic },
 });
