@@ -7,6 +7,12 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone keeps a covered screen laid out. Under `display: none`, its list collapses and loses its scroll position. */
+[inert][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A multiline TextInput grows with its text. */
 textarea {
   field-sizing: content;

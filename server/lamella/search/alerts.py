@@ -5,8 +5,10 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
+from functools import cache
 from uuid import UUID
 
+from pydantic import JsonValue
 from sqlalchemy import select
 
 from lamella.accounts.models import User
@@ -26,6 +28,8 @@ from lamella.search.models import ListingAlert
 from lamella.search.schemas import ListingFilters
 
 LISTING_BATCH_SIZE = 10
+# The meaning of these filters depends on no other filter.
+INDEPENDENT_FILTER_NAMES = frozenset({"sex", "minAgeMonths", "maxAgeMonths"})
 
 _PENDING_ALERTS = (
     select(ListingAlert)
@@ -53,29 +57,29 @@ def send_listing_alerts(runtime: Runtime) -> None:
 def _find_recipients(transaction: Transaction, *, documents: Sequence[ListingDocument]) -> dict[UUID, set[UUID]]:
     """Map the id of each of `documents` to the users who have a saved search that matches it."""
     listing_ids = [document.listing_id for document in documents]
-    # Many users save the same filters, and one statement checks those against the whole batch.
-    matching_ids_by_search: dict[tuple[str, date], set[UUID]] = {}
+
+    @cache
+    def find_matching_ids(filters_json: str, reference_date: date) -> set[UUID]:
+        filters = ListingFilters.model_validate_json(filters_json)
+        criteria = build_criteria(transaction.session, filters=filters, reference_date=reference_date)
+        matching_ids = select_matching_ids(replace(criteria, listing_ids=listing_ids), limit=len(listing_ids))
+        return set(transaction.session.scalars(select(matching_ids)))
+
     recipients = defaultdict(set)
     for document in documents:
         candidates = transaction.session.execute(select_candidates(document, utc_date=transaction.now.date()))
         for user_id, time_zone, filters in candidates.all():
             local_date = get_local_date(transaction.now, time_zone=time_zone)
-            search_key = (json.dumps(filters), local_date)
-            if search_key not in matching_ids_by_search:
-                matching_ids_by_search[search_key] = _filter_listing_ids(
-                    transaction, listing_ids, filters=ListingFilters.model_validate(filters), reference_date=local_date
-                )
-            if document.listing_id in matching_ids_by_search[search_key]:
+            if all(document.listing_id in find_matching_ids(part, local_date) for part in _split_filters(filters)):
                 recipients[document.listing_id].add(user_id)
     return recipients
 
 
-def _filter_listing_ids(
-    transaction: Transaction, listing_ids: list[UUID], *, filters: ListingFilters, reference_date: date
-) -> set[UUID]:
-    criteria = build_criteria(transaction.session, filters=filters, reference_date=reference_date)
-    matching_ids = select_matching_ids(replace(criteria, listing_ids=listing_ids), limit=len(listing_ids))
-    return set(transaction.session.scalars(select(matching_ids)))
+def _split_filters(filters: dict[str, JsonValue]) -> list[str]:
+    """Return JSON filters whose intersection is `filters`. Searches share such parts far more often than the whole."""
+    parts = [{name: value} for name, value in filters.items() if name in INDEPENDENT_FILTER_NAMES]
+    remainder = {name: value for name, value in filters.items() if name not in INDEPENDENT_FILTER_NAMES}
+    return [json.dumps(part) for part in (*parts, remainder)]
 
 
 def _notify_recipients(transaction: Transaction, *, listing_id: UUID, user_ids: list[UUID]) -> None:

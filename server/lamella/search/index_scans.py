@@ -1,7 +1,7 @@
 """Translates criteria into SQL over the search index."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 
 from sqlalchemy import ColumnElement, Subquery, exists, false, or_, select, union
 from sqlalchemy.orm import aliased
@@ -11,6 +11,13 @@ from lamella.search.models import SearchListing, SearchMorph, SearchRow
 from lamella.search.text_query import Requirement
 
 Condition = ColumnElement[bool]
+
+_SPECIES_INDEX_NAMES = {"listing_id": "ix_search_listing_species"}
+_MORPH_INDEX_NAMES = {
+    "listing_id": "ix_search_morph_newest",
+    "price": "ix_search_morph_price",
+    "hatch_date": "ix_search_morph_age",
+}
 
 _OtherListingRow = aliased(SearchListing)
 _OtherMorphRow = aliased(SearchMorph)
@@ -22,6 +29,8 @@ class IndexScan:
 
     table: type[SearchRow]
     conditions: list[Condition]
+    # Without these hints, the database may read every row of the morph or the species for one page.
+    index_names_by_sort_column: dict[str, str] = field(default_factory=dict)
 
 
 def plan_index_scans(criteria: Criteria) -> list[IndexScan]:
@@ -32,11 +41,15 @@ def plan_index_scans(criteria: Criteria) -> list[IndexScan]:
     """
     driver = _choose_driver(criteria.requirements)
     if driver is None:
-        return [IndexScan(SearchListing, build_conditions(SearchListing, criteria))]
+        index_names = {} if criteria.species_key is None else _SPECIES_INDEX_NAMES
+        return [IndexScan(SearchListing, build_conditions(SearchListing, criteria), index_names)]
 
     remainder = replace(criteria, requirements=[other for other in criteria.requirements if other is not driver])
     conditions = build_conditions(SearchMorph, remainder)
-    scans = [IndexScan(SearchMorph, [SearchMorph.morph_key == key, *conditions]) for key in driver.morph_keys]
+    scans = [
+        IndexScan(SearchMorph, [SearchMorph.morph_key == key, *conditions], _MORPH_INDEX_NAMES)
+        for key in driver.morph_keys
+    ]
     if driver.breeder_ids:
         is_in_shops = SearchListing.breeder_id.in_(driver.breeder_ids)
         scans.append(IndexScan(SearchListing, [is_in_shops, *build_conditions(SearchListing, remainder)]))

@@ -10,9 +10,10 @@ from pydantic import TypeAdapter
 from sqlalchemy import CompoundSelect, Select, SQLColumnExpression, and_, literal_column, or_, select, union
 from sqlalchemy.orm import InstrumentedAttribute
 
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import decode_cursor
 from lamella.search.index_scans import Condition, IndexScan
-from lamella.search.models import SearchMorph, SearchRow
+from lamella.search.models import SearchRow
 from lamella.search.schemas import ListingSort, PriceBound
 
 SortValue = UUID | PriceBound | date | None
@@ -24,7 +25,6 @@ SortKey = tuple[SortValue, UUID]
 class SortOrder:
     get_column: Callable[[type[SearchRow]], InstrumentedAttribute[Any]]
     cursor_type: TypeAdapter[SortKey]
-    morph_index_name: str
     is_descending: bool = False
 
     def build_ordering(self, *columns: SQLColumnExpression[Any]) -> list[SQLColumnExpression[Any]]:
@@ -34,9 +34,9 @@ class SortOrder:
         return column < value if self.is_descending else column > value
 
 
-_BY_ID = SortOrder(lambda table: table.listing_id, TypeAdapter(tuple[UUID, UUID]), "ix_search_morph_newest")
-_BY_PRICE = SortOrder(lambda table: table.price, TypeAdapter(tuple[PriceBound, UUID]), "ix_search_morph_price")
-_BY_DATE = SortOrder(lambda table: table.hatch_date, TypeAdapter(tuple[date | None, UUID]), "ix_search_morph_age")
+_BY_ID = SortOrder(lambda table: table.listing_id, TypeAdapter(tuple[UUID, UUID]))
+_BY_PRICE = SortOrder(lambda table: table.price, TypeAdapter(tuple[PriceBound, UUID]))
+_BY_DATE = SortOrder(lambda table: table.hatch_date, TypeAdapter(tuple[date | None, UUID]))
 
 SORT_ORDERS = {
     ListingSort.NEWEST: replace(_BY_ID, is_descending=True),
@@ -62,9 +62,8 @@ def _select_ranges(scan: IndexScan, order: SortOrder, last_key: SortKey | None) 
     """Yield the ordered index ranges of `scan` that follow `last_key`: the known sort values, then the NULLs."""
     value_column, id_column = order.get_column(scan.table), scan.table.listing_id
     rows = select(value_column.label("sort_value"), id_column).where(*scan.conditions)
-    if scan.table is SearchMorph:
-        # Without the hint, MySQL may read all rows of the morph from another index and sort them.
-        rows = rows.with_hint(SearchMorph, f"FORCE INDEX ({order.morph_index_name})")
+    if index_name := scan.index_names_by_sort_column.get(value_column.key):
+        rows = force_index(rows, scan.table, index_name)
     last_value, last_id = last_key or (None, None)
 
     if last_id is not None and last_value is None:

@@ -4,6 +4,7 @@ import { EmptyMessage } from "@/components/ui/empty-message";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useAlertAction } from "@/hooks/search/use-alert-action";
 import { useDiscoverSearch } from "@/hooks/search/use-discover-search";
+import { useListingCurrencies } from "@/hooks/search/use-listing-currencies";
 import { t } from "@/i18n";
 import { NO_FILTERS } from "@/utils/search/filters";
 
@@ -11,10 +12,11 @@ export function DiscoverEmptyMessage() {
   const { isBreeder } = useAccount();
   const { filters, isFiltered, updateFilters } = useDiscoverSearch();
   const alertAction = useAlertAction(filters);
+  const hasListings = useListingCurrencies().currencies.length > 0;
   const { query, currency } = filters;
 
   // A price sort alone also hides listings: those in other currencies.
-  if (isFiltered || currency !== null) {
+  if (isFiltered || (currency !== null && hasListings)) {
     return (
       <EmptyMessage
         icon="leaf-outline"

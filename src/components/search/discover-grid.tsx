@@ -1,6 +1,6 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useRef } from "react";
 
 import type { ListingSummary } from "@/api/schema";
 import { ListingCard } from "@/components/listings/listing-card";
@@ -18,12 +18,11 @@ export function DiscoverGrid() {
   const hasHeader = listingsQuery.isPending || Boolean(listingsQuery.data?.length);
 
   useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [filters, sort]);
 
   return (
     <PagedList
+      // Another search starts at the top.
+      key={JSON.stringify({ filters, sort })}
       ref={listRef}
       query={listingsQuery}
       layout="grid"
