@@ -9,10 +9,10 @@ from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summa
 from lamella.core.errors import ConflictError, ForbiddenError
 from lamella.core.pagination import Page, PageParameters, split_page
 from lamella.core.runtime import Transaction
-from lamella.core.time_pagination import select_latest_page
 from lamella.media.schemas import build_photos
 from lamella.media.service import resolve_photo_urls
 from lamella.notifications.service import delete_notifications
+from lamella.posts.feed_page import select_feed_page
 from lamella.posts.models import Comment, Post, PostKind, PostLike
 from lamella.posts.schemas import LikeState, LoungePost, LoungePostCreate
 from lamella.posts.visibility import VISIBLE_LOUNGE_POSTS, PostNotFoundError, is_visible_author
@@ -45,7 +45,7 @@ _POST_ROWS = VISIBLE_LOUNGE_POSTS.add_columns(
 
 
 def list_posts(transaction: Transaction, *, viewer_id: UUID, page: PageParameters) -> Page[LoungePost]:
-    statement = select_latest_page(_POST_ROWS, Post.published_at, Post.id, page)
+    statement = select_feed_page(_POST_ROWS, page)
     rows = transaction.session.execute(statement, {"viewer_id": viewer_id}).all()
     page_rows, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda row: (row.published_at, row.id))
     return Page(items=[_build_post(transaction, row) for row in page_rows], next_cursor=next_cursor)

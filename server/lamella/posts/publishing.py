@@ -12,9 +12,9 @@ from sqlalchemy.orm import Session, defer
 
 from lamella.core.pagination import PageParameters, split_page
 from lamella.core.runtime import Transaction
-from lamella.core.time_pagination import select_latest_page
 from lamella.media.models import StoredPhoto, Upload
 from lamella.notifications.service import delete_notifications
+from lamella.posts.feed_page import select_feed_page
 from lamella.posts.models import Post, PostKind, StoryBroadcast
 from lamella.posts.visibility import PostNotFoundError
 
@@ -95,7 +95,7 @@ def list_editable_stories(
     """Return a page of the drafts of both kinds or the published posts of one kind, and its next cursor."""
     kinds = [PostKind.STORY, PostKind.COLUMN] if section == "drafts" else [PostKind(section)]
     stories = select(Post).where(Post.kind.in_(kinds), Post.is_draft == (section == "drafts")).options(defer(Post.body))
-    rows = session.scalars(select_latest_page(stories, Post.published_at, Post.id, page)).all()
+    rows = session.scalars(select_feed_page(stories, page)).all()
     return split_page(rows, limit=page.limit, get_sort_key=lambda story: (story.published_at, story.id))
 
 

@@ -9,8 +9,8 @@ from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
 from lamella.core.pagination import Page, split_page
 from lamella.core.runtime import Transaction
-from lamella.core.time_pagination import select_latest_page
 from lamella.media.schemas import build_first_photo
+from lamella.posts.feed_page import select_feed_page
 from lamella.posts.models import Post, PostKind
 from lamella.posts.schemas import Story, StoryPageParameters, StorySummary
 from lamella.posts.visibility import PostNotFoundError
@@ -28,7 +28,7 @@ _STORIES_WITH_BREEDER = (
 
 def list_stories(transaction: Transaction, *, page: StoryPageParameters) -> Page[StorySummary]:
     stories = _STORIES_WITH_BREEDER.where(Post.kind == page.kind).options(defer(Post.body, raiseload=True))
-    rows = transaction.session.execute(select_latest_page(stories, Post.published_at, Post.id, page)).all()
+    rows = transaction.session.execute(select_feed_page(stories, page)).all()
     page_rows, next_cursor = split_page(
         rows, limit=page.limit, get_sort_key=lambda row: (row.Post.published_at, row.Post.id)
     )
