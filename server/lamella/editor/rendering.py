@@ -12,7 +12,6 @@ from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from markdown_it import MarkdownIt
 from markupsafe import Markup
-from typing_extensions import override
 
 from lamella.core.dependencies import CurrentTransaction
 from lamella.editor.authentication import CSRF_COOKIE, OptionalEditor, set_editor_cookie
@@ -22,7 +21,6 @@ from lamella.web.templating import create_html_response, create_template_environ
 
 
 class _WebLinkMarkdown(MarkdownIt):
-    @override
     def validateLink(self, url: str) -> bool:
         return url.lower().startswith(("http://", "https://"))
 

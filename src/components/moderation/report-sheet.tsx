@@ -10,7 +10,14 @@ import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { useReportForm, type ReportTarget } from "@/hooks/moderation/use-report-form";
 import { t } from "@/i18n";
 
-export function ReportSheet({ targetType, targetId, isOpen, onClose }: ReportTarget & SheetState) {
+type ReportSheetProps = ReportTarget & SheetState;
+
+export function ReportSheet(props: ReportSheetProps) {
+  // One sheet can serve a whole list. The key keeps the text about one item from carrying over to the next.
+  return <ReportFormSheet key={props.targetId} {...props} />;
+}
+
+function ReportFormSheet({ targetType, targetId, isOpen, onClose }: ReportSheetProps) {
   const { form, submitForm, isSaving, errorText } = useReportForm({ targetType, targetId }, onClose);
   const { control } = form;
   const { errors } = useFormState({ control });

@@ -13,7 +13,7 @@ import { formatNumber } from "@/utils/number-text";
 export function PostReactions({ post, onPressComments }: { post: LoungePost; onPressComments: () => void }) {
   const { isLiked, likeCount, toggleLike } = usePostLike(post);
   return (
-    <HStack gap="sm" style={styles.row}>
+    <HStack gap="md" style={styles.row}>
       <CountButton
         icon={isLiked ? "heart" : "heart-outline"}
         label={t(isLiked ? "posts.post.unlike" : "posts.post.like", { count: likeCount })}

@@ -1,5 +1,4 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect } from "react";
 import { z } from "zod";
 
 import { queryKeyRoots } from "@/api/query-keys";
@@ -43,7 +42,7 @@ export type ReportForm = SubmitForm<z.input<typeof reportSchema>, z.output<typeo
 export function useReportForm(target: ReportTarget, onSent: () => void): ReportForm {
   const api = useApi();
   const queryClient = useQueryClient();
-  const reportForm = useSubmitForm({
+  return useSubmitForm({
     schema: reportSchema,
     defaultValues: { reason: null, details: "" },
     saveValues: (values) => unwrapResponse(api.POST("/reports", { body: { ...target, ...values } })),
@@ -53,10 +52,4 @@ export function useReportForm(target: ReportTarget, onSent: () => void): ReportF
       void queryClient.invalidateQueries({ queryKey: queryKeyRoots.moderation });
     },
   });
-
-  // One sheet can serve a whole list, so the text about one item must not carry over to the next.
-  const { reset } = reportForm.form;
-  useEffect(() => reset(), [reset, target.targetId]);
-
-  return reportForm;
 }

@@ -52,17 +52,16 @@ export function usePostForm(): EditorForm<z.input<typeof postSchema>> {
     },
   });
 
-  // Each version of the draft has its own id: a retry is stored once, and an edited draft is never taken for a retry.
-  const { subscribe, setValue } = editor.form;
-  useEffect(
-    () =>
-      subscribe({
-        name: ["body", "photos"],
-        formState: { values: true },
-        callback: () => setValue("id", randomUUID()),
-      }),
-    [setValue, subscribe],
-  );
+  const { subscribe, setValue, getFieldState, trigger } = editor.form;
+  useEffect(() => {
+    function handleContentChange(): void {
+      // Each version of the draft has its own id: a retry is stored once, and an edit is never taken for a retry.
+      setValue("id", randomUUID());
+      // A photo also resolves the error under the text.
+      if (getFieldState("body").invalid) void trigger("body");
+    }
+    return subscribe({ name: ["body", "photos"], formState: { values: true }, callback: handleContentChange });
+  }, [getFieldState, setValue, subscribe, trigger]);
 
   return editor;
 }

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
 import type { Story, StorySummary } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
@@ -12,6 +13,8 @@ export function useStoryFeed(kind: StorySummary["kind"]): PagedQuery<StorySummar
   return usePagedQuery({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: postKeys.getStoriesKey(kind),
+    // The tab stays mounted, so only a new subscription refetches a stale feed when the user returns to it.
+    subscribed: useIsFocused(),
     fetchPage: (cursor) => unwrapResponse(api.GET("/stories", { params: { query: { kind, cursor } } })),
   });
 }

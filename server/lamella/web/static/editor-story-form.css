@@ -32,7 +32,8 @@ main.wide {
 
 #cover-file {
   width: 0;
-  color: var(--muted-foreground);
+  /* The browser would say "No file chosen" beside a saved cover. */
+  color: transparent;
   font: inherit;
   &::file-selector-button {
     min-height: 44px;
