@@ -6,6 +6,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { Notice } from "@/components/ui/notice";
 import { StackScreen } from "@/components/ui/screen";
 import type { FormSubmission } from "@/hooks/forms/use-submit-form";
+import { useIsPickingPhotos } from "@/hooks/media/use-photo-picker";
 import { t } from "@/i18n";
 
 interface FormScreenProps {
@@ -28,12 +29,13 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps) {
+  const isPickingPhotos = useIsPickingPhotos();
   const footer = (
     <>
       {editor.errorText !== null && <Notice tone="destructive" text={editor.errorText} />}
       <ButtonRow>
-        {secondaryAction && <Button {...secondaryAction} variant="secondary" />}
-        <Button label={submitLabel} isPending={editor.isSaving} onPress={editor.submitForm} />
+        {secondaryAction && <Button {...secondaryAction} variant="secondary" isDisabled={isPickingPhotos} />}
+        <Button label={submitLabel} isPending={editor.isSaving || isPickingPhotos} onPress={editor.submitForm} />
       </ButtonRow>
     </>
   );

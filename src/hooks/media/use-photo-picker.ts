@@ -1,4 +1,4 @@
-import { useMutation } from "@tanstack/react-query";
+import { useIsMutating, useMutation } from "@tanstack/react-query";
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -14,6 +14,7 @@ import { storeLocalPhoto } from "@/state/local-photos";
 import { showErrorToast } from "@/state/toast";
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+const PICK_MUTATION_KEY = ["pickPhotos"];
 
 type PhotoSource = "camera" | "library";
 
@@ -67,6 +68,7 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: LocalPhoto[]
   }
 
   const mutation = useMutation({
+    mutationKey: PICK_MUTATION_KEY,
     mutationFn: pickFromSource,
     onSuccess: ({ photos }) => {
       if (photos.length > 0) onPicked(photos);
@@ -75,4 +77,9 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: LocalPhoto[]
   });
   const { problems, isCameraDenied } = mutation.data ?? EMPTY_RESULT;
   return { pickPhotos: mutation.mutate, isPicking: mutation.isPending, problems, isCameraDenied };
+}
+
+/** Returns whether picked photos are still being downscaled. A save during that time would leave them out. */
+export function useIsPickingPhotos(): boolean {
+  return useIsMutating({ mutationKey: PICK_MUTATION_KEY }) > 0;
 }
