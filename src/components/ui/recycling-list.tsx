@@ -46,7 +46,7 @@ export function RecyclingList<Item>({
       ItemSeparatorComponent={layout === "rows" ? RowSeparator : undefined}
       ListHeaderComponent={header ? <View style={styles.card}>{header}</View> : null}
       ListFooterComponent={<View style={styles.row}>{footer}</View>}
-      ListEmptyComponent={<View style={styles.row}>{empty}</View>}
+      ListEmptyComponent={<View style={[styles.row, styles.empty]}>{empty}</View>}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       onEndReachedThreshold={2}
       // Otherwise an item that is added at the top stays out of view.
@@ -68,7 +68,8 @@ function RowSeparator() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SCREEN_MARGIN - GRID_GAP / 2 },
+  empty: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN - GRID_GAP / 2 },
   row: { paddingHorizontal: GRID_GAP / 2 },
   card: { paddingHorizontal: GRID_GAP / 2, paddingBottom: GRID_GAP },
 });
