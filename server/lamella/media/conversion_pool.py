@@ -1,4 +1,4 @@
-"""Limits how many images are decoded at once, because one can take 300 MB."""
+"""Converts one image at a time, because decoding the largest takes 500 MB."""
 
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
@@ -6,9 +6,7 @@ from typing import BinaryIO
 
 from lamella.media.images import ConvertedImage, convert_image
 
-MAX_CONCURRENT_CONVERSIONS = 2
-
-_executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, thread_name_prefix="image-conversion")
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image-conversion")
 
 
 async def convert_image_in_pool(file: BinaryIO) -> ConvertedImage:

@@ -2,6 +2,7 @@
 
 import base64
 import io
+import math
 from dataclasses import dataclass
 from typing import BinaryIO
 
@@ -16,8 +17,9 @@ MAX_PIXEL_COUNT = 64_000_000
 PHOTO_EDGE_PIXELS = 2048
 THUMBNAIL_EDGE_PIXELS = 512
 THUMBHASH_EDGE_PIXELS = 64
+STRIP_HEIGHT_PIXELS = 128
 
-register_heif_opener()
+register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 
 
 @dataclass(frozen=True)
@@ -30,7 +32,7 @@ class ConvertedImage:
 
 
 def convert_image(file: BinaryIO) -> ConvertedImage:
-    photo = _convert_to_srgb(_decode_image(file))
+    photo = _convert_to_srgb(_decode_image(file.read()))
     thumbnail = _shrink_image(photo, THUMBNAIL_EDGE_PIXELS)
     return ConvertedImage(
         photo=_encode_webp(photo, quality=80, method=2),
@@ -41,17 +43,14 @@ def convert_image(file: BinaryIO) -> ConvertedImage:
     )
 
 
-def _decode_image(file: BinaryIO) -> Image.Image:
-    """Return the image in `file`, upright and at most PHOTO_EDGE_PIXELS on its longer edge."""
+def _decode_image(content: bytes) -> Image.Image:
+    """Return the image in `content`, upright and at most PHOTO_EDGE_PIXELS on its longer edge."""
     try:
-        image: Image.Image = Image.open(file, formats=ACCEPTED_FORMATS)
+        image: Image.Image = Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        if image.mode == "I;16":
-            # Pillow clips 16-bit samples to 255 when it converts them, instead of scaling them.
-            image = image.point(lambda sample: sample / 256).convert("L")
-        if image.mode in {"P", "1"} or image.has_transparency_data:
-            image = image.convert("RGBA")
+        if image.mode not in {"RGB", "CMYK", "L"} or image.has_transparency_data:
+            image = _flatten_image(image)
         image.thumbnail((PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS), reducing_gap=1.5)
         return ImageOps.exif_transpose(image)
     except UnidentifiedImageError as error:
@@ -62,14 +61,23 @@ def _decode_image(file: BinaryIO) -> Image.Image:
         raise InvalidInputError("corrupt_image", f"file cannot be decoded: {error}") from error
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Return the pixels of `image` in sRGB on white. The new image has no EXIF, XMP or ICC data."""
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(_apply_color_profile(image), mask=image.getchannel("A") if image.mode == "RGBA" else None)
+def _flatten_image(image: Image.Image) -> Image.Image:
+    """Return `image` as 8-bit RGB on white, with its metadata."""
+    if image.mode == "I;16":
+        # Pillow clips 16-bit samples to 255 when it converts them, instead of scaling them.
+        return image.point(lambda sample: sample / 256).convert("L")
+    # Converted and reduced in strips, because each full copy of the largest image takes 256 MB.
+    factor = 2 if max(image.size) >= 2 * PHOTO_EDGE_PIXELS else 1
+    canvas = Image.new("RGB", (math.ceil(image.width / factor), math.ceil(image.height / factor)), "white")
+    for top in range(0, image.height, STRIP_HEIGHT_PIXELS):
+        strip = image.crop((0, top, image.width, min(top + STRIP_HEIGHT_PIXELS, image.height)))
+        strip = strip.convert("RGBA").reduce(factor)
+        canvas.paste(strip, (0, top // factor), mask=strip)
+    canvas.info = {name: value for name, value in image.info.items() if name != "transparency"}
     return canvas
 
 
-def _apply_color_profile(image: Image.Image) -> Image.Image:
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
     icc_profile = image.info.get("icc_profile")
     if not icc_profile:
         return image
@@ -89,7 +97,7 @@ def _shrink_image(image: Image.Image, edge_pixels: int) -> Image.Image:
 
 def _encode_webp(image: Image.Image, *, quality: int, method: int) -> bytes:
     buffer = io.BytesIO()
-    image.save(buffer, "WEBP", quality=quality, method=method)
+    image.save(buffer, "WEBP", quality=quality, method=method, exif=b"", xmp=b"", icc_profile=b"")
     return buffer.getvalue()
 
 
