@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session, load_only
 
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import PageParameters, split_page
 from lamella.core.time_pagination import select_latest_page
 from lamella.moderation.models import CaseStatus, ModerationCase, Report, ReportReason, ReportTargetType
@@ -38,7 +39,7 @@ def count_open_cases(session: Session) -> int:
 
 def list_queue(session: Session, *, status: CaseStatus, page: PageParameters) -> tuple[list[QueueEntry], str | None]:
     """Return a page of the cases with `status`, and its next cursor."""
-    statement = select(ModerationCase).filter_by(status=status)
+    statement = force_index(select(ModerationCase).filter_by(status=status), ModerationCase, "ix_moderation_case_queue")
     rows = session.scalars(select_latest_page(statement, ModerationCase.status_changed_at, ModerationCase.id, page))
     cases, next_cursor = split_page(
         rows.all(), limit=page.limit, get_sort_key=lambda case: (case.status_changed_at, case.id)

@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session, load_only
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
 from lamella.core.errors import ConflictError, NotFoundError
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import Page, PageParameters, split_page
 from lamella.core.runtime import Transaction
 from lamella.core.time_pagination import select_latest_page
@@ -29,7 +30,7 @@ def list_comments(
     transaction: Transaction, *, post_id: UUID, viewer_id: UUID, page: PageParameters
 ) -> Page[PostComment]:
     require_visible_post(transaction.session, post_id=post_id, viewer_id=viewer_id)
-    thread = _VISIBLE_COMMENTS.where(Comment.post_id == post_id)
+    thread = force_index(_VISIBLE_COMMENTS.where(Comment.post_id == post_id), Comment, "ix_comment_thread")
     statement = select_latest_page(thread, Comment.created_at, Comment.id, page)
     rows = transaction.session.execute(statement, {"viewer_id": viewer_id}).all()
     page_rows, next_cursor = split_page(
