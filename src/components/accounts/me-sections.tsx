@@ -49,7 +49,7 @@ export function SettingsSection() {
       <RowGroup>
         <LinkRow icon="ribbon-outline" title={t("membership.title")} value={tierName} href="/membership" />
         <LinkRow icon="notifications-outline" title={t("accounts.me.notifications")} href="/settings/notifications" />
-        <LinkRow icon="contrast-outline" title={t("accounts.display.title")} href="/settings/display" />
+        <LinkRow icon="contrast-outline" title={t("accounts.me.display")} href="/settings/display" />
         <LinkRow icon="ban-outline" title={t("accounts.me.blockedUsers")} href="/blocked-users" />
         <LinkRow icon="information-circle-outline" title={t("accounts.about.title")} href="/settings/about" />
       </RowGroup>

@@ -6,10 +6,9 @@ import type { ColorName } from "@/constants/colors";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 const FOOTPRINTS = [
-  { right: 150, top: 58, rotate: "78deg" },
-  { right: 112, top: -6, rotate: "40deg" },
-  { right: 42, top: 40, rotate: "82deg" },
-  { right: 0, top: -22, rotate: "44deg" },
+  { right: 76, top: 64, rotate: "62deg" },
+  { right: 62, top: -4, rotate: "20deg" },
+  { right: -4, top: 14, rotate: "66deg" },
 ];
 
 /** Faint gecko tracks across the top right of the parent, which must clip its content. */

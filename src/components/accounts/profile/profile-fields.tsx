@@ -22,6 +22,7 @@ export function ProfileFields({ control }: { control: Control<ProfileValues> }) 
         name="displayName"
         label={t("accounts.profile.displayName")}
         hint={t("accounts.profile.displayNameHint")}
+        placeholder={t("accounts.profile.displayNamePlaceholder")}
         autoComplete="name"
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}

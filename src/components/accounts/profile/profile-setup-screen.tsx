@@ -5,10 +5,13 @@ import { TabScreen } from "@/components/ui/screen";
 import { TextButton } from "@/components/ui/text-button";
 import { useProfileSetupForm } from "@/hooks/accounts/use-profile-form";
 import { useSignOut } from "@/hooks/accounts/use-sign-out";
+import { useIsPickingPhotos } from "@/hooks/media/use-photo-picker";
 import { t } from "@/i18n";
 
 export function ProfileSetupScreen() {
   const { form, ...submission } = useProfileSetupForm();
+  const isPickingPhotos = useIsPickingPhotos();
+  const isSaving = submission.isSaving || isPickingPhotos;
   const signOut = useSignOut();
   return (
     <TabScreen
@@ -17,7 +20,9 @@ export function ProfileSetupScreen() {
       offlineText={t("common.offlineForm")}
       actions={<TextButton label={t("accounts.signOut.action")} onPress={signOut} />}
     >
-      <FormBody footer={<StepSubmitButton label={t("accounts.setup.submit")} submission={submission} />}>
+      <FormBody
+        footer={<StepSubmitButton label={t("accounts.setup.submit")} submission={{ ...submission, isSaving }} />}
+      >
         <ProfileFields control={form.control} />
       </FormBody>
     </TabScreen>

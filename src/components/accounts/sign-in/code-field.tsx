@@ -25,7 +25,9 @@ export function CodeField({ control, hint, onComplete }: CodeFieldProps) {
   } = useController({ control, name: "code" });
 
   function handleChangeText(text: string): void {
-    const digits = text.replace(/\D/g, "").slice(0, CODE_LENGTH);
+    // Input after a complete code, which the server has rejected, starts a new one.
+    const newText = value.length === CODE_LENGTH && text.startsWith(value) ? text.slice(CODE_LENGTH) : text;
+    const digits = newText.replace(/\D/g, "").slice(0, CODE_LENGTH);
     if (digits === value) return;
     onChange(digits);
     if (digits.length === CODE_LENGTH) onComplete();

@@ -15,7 +15,8 @@ import { t } from "@/i18n";
 
 /** The picture takes the height that the tallest step leaves. */
 const PANEL_HEIGHT = 400;
-const MIN_HERO_HEIGHT = 210;
+const MIN_HERO_HEIGHT = 280;
+const SCRIM_HEIGHT = 220;
 /** Room between the caret and the keyboard for the submit button. */
 const CARET_CLEARANCE = 170;
 
@@ -28,8 +29,8 @@ export function SignInLayout({ onBack, children }: { onBack?: () => void; childr
       <StatusBar style="light" />
       <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} bounces={false} keyboardShouldPersistTaps="handled">
         <View style={[styles.hero, { minHeight: heroHeight, paddingTop: insets.top + spacingScale.md }]}>
-          <Image alt="" source={geckoPicture} contentPosition={{ top: "65%" }} style={StyleSheet.absoluteFill} />
-          <Scrim height="52%" />
+          <Image alt="" source={geckoPicture} contentPosition="bottom" style={StyleSheet.absoluteFill} />
+          <Scrim height={SCRIM_HEIGHT} />
           {onBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={onBack} />}
           <View style={styles.brand}>
             <AppText role="heading" variant="screenTitle" color="photoForeground" style={styles.wordmark}>
