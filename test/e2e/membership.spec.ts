@@ -6,7 +6,7 @@ import { createBreeder, openAppAs } from "./support/users";
 test("a purchase returns to the interrupted listing with its draft", async ({ page, apiUrl }) => {
   const breeder = await createBreeder(apiUrl);
   await openAppAs(page, breeder, `/listings/new?animalId=${(await seedAnimal(breeder)).id}`);
-  await page.getByLabel("Price").fill("320");
+  await page.getByRole("textbox", { name: "Price" }).fill("320");
   await Promise.all(Array.from({ length: 5 }, () => seedListing(breeder)));
   await page.reload();
 
