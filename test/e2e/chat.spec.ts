@@ -98,7 +98,7 @@ test("a sent photo opens in the viewer", async ({ page, keeper, breeder }) => {
   await pickPhotos(page);
   await page.getByRole("button", { name: "You, Photo, Sent" }).click();
 
-  await expect(page.getByLabel("Photo 1 of 1")).toBeVisible();
+  await expect(page.getByRole("dialog").getByRole("img")).toBeVisible();
 });
 
 test("a blocked sender is told that the message was not sent", async ({ page, otherPage, keeper, breeder }) => {

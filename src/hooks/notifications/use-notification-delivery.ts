@@ -1,9 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { router, usePathname } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
 import { queryKeyRoots } from "@/api/query-keys";
-import type { InboxEntry } from "@/api/schema";
+import type { InboxEntry, NotificationKind } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useEggReminderSchedule } from "@/hooks/notifications/use-egg-reminder-schedule";
@@ -16,6 +16,14 @@ import { isScheduledOnDevice, replaceEggReminders } from "@/state/egg-reminder-s
 import { restartQueries } from "@/state/restart-queries";
 import { useSocketStore } from "@/state/socket-store";
 import { describeInboxEntry } from "@/utils/notifications/notification-content";
+
+/** The cached reads that lack the subject of a new notification. */
+const subjectQueryKeys: Partial<Record<NotificationKind, QueryKey[]>> = {
+  review: [queryKeyRoots.reviews, queryKeyRoots.breeders],
+  lounge_comment: [queryKeyRoots.posts],
+  daily_story: [queryKeyRoots.posts],
+  saved_search: [queryKeyRoots.listings],
+};
 
 function refreshInbox(): void {
   void restartQueries(INBOX_QUERY_KEY);
@@ -54,6 +62,7 @@ function useSocketPushes(): void {
     function receiveEntry(entry: InboxEntry): void {
       showEntry(entry);
       refreshInbox();
+      for (const queryKey of subjectQueryKeys[entry.kind] ?? []) void restartQueries(queryKey);
     }
     // Entries may have been added while the socket was disconnected, and reading a thread also reads its entry.
     refreshInbox();
