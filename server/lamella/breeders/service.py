@@ -7,6 +7,7 @@ from sqlalchemy import select
 from lamella.accounts.models import User
 from lamella.breeders.schemas import Magazine
 from lamella.breeders.summaries import IS_LISTING_AVAILABLE, SUMMARIES_BY_IDS, build_breeder_summary
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import Page, PageParameters, select_newest_page, split_page
 from lamella.core.runtime import Transaction
 from lamella.listings.cards import ListingSummary, load_listing_summaries
@@ -37,6 +38,7 @@ def list_available_listings(
     transaction: Transaction, *, breeder_id: UUID, page: PageParameters
 ) -> Page[ListingSummary]:
     statement = select(Listing.id).where(Listing.breeder_id == breeder_id, IS_LISTING_AVAILABLE)
+    statement = force_index(statement, Listing, "ix_listing_breeder_id_status_hidden_id")
     rows = transaction.session.scalars(select_newest_page(statement, Listing.id, page)).all()
     listing_ids, next_cursor = split_page(rows, limit=page.limit, get_sort_key=str)
     return Page(items=load_listing_summaries(transaction, listing_ids=listing_ids), next_cursor=next_cursor)

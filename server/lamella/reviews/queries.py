@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session, load_only
 
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import Page, select_newest_page, split_page
 from lamella.core.runtime import Transaction
 from lamella.reviews.models import Review
@@ -26,6 +27,7 @@ def list_public_reviews(transaction: Transaction, *, breeder_id: UUID, page: Rev
     )
     if page.stars is not None:
         statement = statement.where(Review.stars == page.stars)
+    statement = force_index(statement, Review, "ix_review_newest" if page.stars is None else "ix_review_by_stars")
     rows = transaction.session.execute(select_newest_page(statement, Review.id, page)).all()
     page_rows, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda row: row.Review.id)
     items = [_build_entry(review, author=author, public_url=transaction.public_url) for review, author in page_rows]
