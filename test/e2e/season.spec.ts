@@ -10,6 +10,7 @@ const FREE_ANIMAL_LIMIT = 30;
 async function markFirstEgg(page: Page, status: "hatched" | "infertile"): Promise<void> {
   await page.getByRole("button", { name: /^Egg 1,/ }).click();
   await page.getByRole("button", { name: `Mark ${status}` }).click();
+  await expect(page.getByRole("button", { name: "Dismiss" })).toBeHidden();
 }
 
 test("acceptance 1: a new account sees empty states and no sample records", async ({ page, apiUrl }) => {
@@ -80,6 +81,19 @@ test("Undo puts an egg that was marked infertile back in the tray", async ({ pag
   await expect(page.getByRole("radio", { name: "Lost 1" })).toBeVisible();
 
   await page.getByRole("button", { name: "Undo" }).click();
+
+  await expect(page.getByRole("radio", { name: "Incubating 2" })).toBeVisible();
+});
+
+test("undoing a hatch from the edited hatchling returns to the tray with the egg", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl);
+  await seedClutch(breeder, { laidOn: "2025-05-01" });
+  await openAppAs(page, breeder, "/eggs");
+  await markFirstEgg(page, "hatched");
+  await page.getByRole("textbox", { name: "Name" }).fill("Sprout");
+
+  await page.getByRole("button", { name: "Undo hatch" }).click();
+  await page.getByRole("alertdialog").getByRole("button", { name: "Undo hatch" }).click();
 
   await expect(page.getByRole("radio", { name: "Incubating 2" })).toBeVisible();
 });

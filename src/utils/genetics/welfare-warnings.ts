@@ -6,7 +6,7 @@ export interface ParentTraits {
   morphs: readonly string[];
 }
 
-export interface PairingWarning {
+interface PairingWarning {
   id: WelfareWarning["id"] | "mixed_species";
   severity: WelfareWarning["severity"];
 }
