@@ -13,7 +13,7 @@ test("a breeder picks an animal and lists it at the price typed", async ({ page,
   await openAppAs(page, breeder, "/listings/new");
 
   await page.getByRole("button", { name: /^Juniper/ }).click();
-  await page.getByLabel("Price").fill("1.250,50");
+  await page.getByRole("textbox", { name: "Price" }).fill("1.250,50");
   await page.getByRole("button", { name: "Currency, USD" }).click();
   await page.getByRole("searchbox").fill("euro");
   await page.getByRole("button", { name: "Euro" }).click();
@@ -39,7 +39,7 @@ test("a draft that the limit rejected is restored when there is room", async ({ 
   const breeder = await createBreeder(apiUrl);
   await seedListings(breeder, 4);
   await openAppAs(page, breeder, `/listings/new?animalId=${(await seedAnimal(breeder)).id}`);
-  await page.getByLabel("Price").fill("320");
+  await page.getByRole("textbox", { name: "Price" }).fill("320");
   const fifthListing = await seedListing(breeder);
   await page.getByRole("button", { name: "Publish listing" }).click();
   await expect(page.getByRole("button", { name: "See membership plans" })).toBeVisible();
@@ -47,7 +47,7 @@ test("a draft that the limit rejected is restored when there is room", async ({ 
   await setListingStatus(breeder, fifthListing.id, "withdrawn");
   await page.reload();
 
-  await expect(page.getByLabel("Price")).toHaveValue("320");
+  await expect(page.getByRole("textbox", { name: "Price" })).toHaveValue("320");
 });
 
 test("the detail screen shows an edited price", async ({ page, apiUrl }) => {
@@ -55,7 +55,7 @@ test("the detail screen shows an edited price", async ({ page, apiUrl }) => {
   await openAppAs(page, breeder, `/l/${(await seedListing(breeder)).id}`);
 
   await page.getByRole("button", { name: "Edit listing" }).click();
-  await page.getByLabel("Price").fill("$395");
+  await page.getByRole("textbox", { name: "Price" }).fill("$395");
   await page.getByRole("button", { name: "Save" }).click();
 
   await expect(page.getByText("$395", { exact: true })).toBeVisible();
