@@ -147,6 +147,6 @@ test("saved searches", async ({ page, apiUrl }) => {
   for (const filters of searches) await saveSearch(keeper, filters);
   await page.reload();
   await expect(page.getByRole("button", { name: /geckos available/ })).toHaveCount(2);
-  await expect(page.locator('img[src*="/media/"]').nth(5)).toBeVisible();
+  await expect(page.locator('img[src*="/media/"]').filter({ visible: true }).nth(5)).toBeVisible();
   await captureScreen(page, "search/saved-searches");
 });
