@@ -101,6 +101,10 @@ test("animal editor", async ({ page, apiUrl }) => {
   await getButton(page, "Edit").click();
   await captureWhenVisible(getButton(page, "Save"), "editor");
 
+  await getButton(page, /^Crested gecko/).click();
+  await captureWhenVisible(getButton(page, "Another species"), "editor-species");
+  await getButton(page, "Crested gecko, Selected").click();
+
   await getButton(page, "Add morph").click();
   await captureWhenVisible(page.getByRole("checkbox", { name: /^Sable/ }), "editor-morphs");
   await page.getByRole("searchbox").fill("axan");

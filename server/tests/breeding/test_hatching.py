@@ -105,6 +105,16 @@ def test_undo_keeps_hatchling_that_is_a_parent(breeder, egg_id):
     assert get_record(breeder, "animals", egg_id)["isDeleted"] is False
 
 
+def test_undo_keeps_listed_hatchling(breeder, egg_id):
+    patch_egg(breeder, egg_id, status="hatched")
+    listing = {"animalId": egg_id, "price": "90", "currency": "USD", "description": ""}
+    breeder.post("/listings", json=listing).raise_for_status()
+
+    patch_egg(breeder, egg_id, status="incubating").raise_for_status()
+
+    assert get_record(breeder, "animals", egg_id)["isDeleted"] is False
+
+
 def test_hatching_again_restores_edited_hatchling(breeder, egg_id):
     patch_egg(breeder, egg_id, status="hatched")
     hatchling = patch_animal(breeder, egg_id, name="Pip", morphs=["Flame"]).json()

@@ -13,28 +13,39 @@ import { t } from "@/i18n";
 import type { PedigreeAncestor } from "@/utils/breeding/pedigree";
 import { joinWithCommas } from "@/utils/join-text";
 
-const NAME_VARIANTS = { parent: "cardTitle", grandparent: "control", greatGrandparent: "badge" } as const;
-
 export function AncestorTile({ ancestor: { role, generation, name, animal } }: { ancestor: PedigreeAncestor }) {
   const styles = useStyles();
   const photo = animal?.photos[0];
   const displayName = name ?? t("breeding.unknown");
-  const morphText = generation === "parent" ? animal?.morphs.join(", ") : undefined;
+  const roleName = t(`breeding.pedigree.${generation}.${role.name}`);
+  const isParent = generation === "parent";
+  const morphText = isParent ? animal?.morphs.join(", ") : undefined;
   const plainColor = animal ? "foreground" : "mutedForeground";
   const color = photo ? "photoForeground" : plainColor;
+  const roleColor = photo ? "photoForeground" : role.sex;
 
   return (
     <Card
-      accessibilityLabel={joinWithCommas(t(`breeding.pedigree.${generation}.${role.name}`), displayName, morphText)}
+      accessibilityLabel={joinWithCommas(roleName, displayName, morphText)}
       onPress={animal && (() => router.push(`/animals/${animal.id}`))}
-      style={[styles.tile, photo && styles.photoTile, name === null && styles.unknownTile]}
+      style={[styles.tile, animal && styles.linkedTile, name === null && styles.unknownTile]}
     >
       {photo && <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />}
-      {photo && <Scrim height={generation === "parent" ? 84 : 44} />}
+      {photo && <Scrim height={isParent ? 120 : 52} />}
       <VStack style={styles.text}>
+        {isParent && (
+          <AppText variant="overline" color={roleColor}>
+            {roleName}
+          </AppText>
+        )}
         <HStack gap="xs">
-          <Icon name={role.sex} size={13} color={photo ? color : role.sex} />
-          <AppText variant={NAME_VARIANTS[generation]} color={color} numberOfLines={2} style={styles.name}>
+          {!isParent && <Icon name={role.sex} size={13} color={roleColor} />}
+          <AppText
+            variant={generation === "greatGrandparent" ? "badge" : "control"}
+            color={color}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {displayName}
           </AppText>
         </HStack>
@@ -57,7 +68,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: 0,
     borderRadius: radiusScale.thumbnail,
   },
-  photoTile: { borderWidth: 0 },
+  linkedTile: { borderWidth: 0, backgroundColor: colors.brandTint },
   unknownTile: { borderStyle: "dashed", backgroundColor: colors.background },
   text: { paddingHorizontal: spacingScale.sm, paddingVertical: 6 },
   name: { flex: 1 },

@@ -36,6 +36,8 @@ export function AnimalListScreen() {
   return (
     <StackScreen title={t("breeding.list.title")} actions={addButton}>
       <RecyclingList
+        // FlashList would keep the item heights of the other layout.
+        key={list.layout}
         layout={list.layout}
         items={list.matchesByStatus[list.status]}
         getKey={(animal) => animal.id}

@@ -15,7 +15,7 @@ import { useRecordSyncStatus } from "@/hooks/breeding/use-record-queue";
 import { useSpeciesName } from "@/hooks/catalog/use-catalog";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
-import { formatAge } from "@/utils/animal-text";
+import { formatRecordAge } from "@/utils/breeding/record-text";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
 import { formatDate } from "@/utils/date-text";
 import { parseMorph } from "@/utils/morph-notation";
@@ -71,7 +71,7 @@ function AnimalStats({ animal: { sex, hatchDate, season, status }, listing }: An
       <StatTile
         label={t("breeding.detail.hatched")}
         value={hatchDate ? formatDate(hatchDate) : t("breeding.unknown")}
-        caption={hasAge ? formatAge(hatchDate, currentDate, "long") : undefined}
+        caption={hasAge ? formatRecordAge(hatchDate, currentDate, "long") : undefined}
       />
       <StatTile label={t("breeding.fields.season")} value={String(season)} />
       {listing ? (

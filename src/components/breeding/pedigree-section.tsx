@@ -53,13 +53,14 @@ function PedigreeChart({ animalId, parents }: { animalId: string; parents: Pedig
   );
 }
 
+/** An ancestor without recorded parents spans the remaining columns. */
 function PedigreeBranch({ ancestor, columnCount }: { ancestor: PedigreeAncestor; columnCount: number }) {
   return (
     <HStack gap="xs" align="stretch" style={styles.branch}>
       <View style={styles.column}>
         <AncestorTile ancestor={ancestor} />
       </View>
-      {columnCount > 1 && (
+      {countRecordedGenerations(ancestor.parents) > 0 && (
         <VStack gap="xs" style={{ flex: columnCount - 1 }}>
           {ancestor.parents.map((parent) => (
             <PedigreeBranch key={parent.role.name} ancestor={parent} columnCount={columnCount - 1} />
@@ -72,7 +73,7 @@ function PedigreeBranch({ ancestor, columnCount }: { ancestor: PedigreeAncestor;
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: "row" },
-  line: { minHeight: 168 },
+  line: { minHeight: 184 },
   branch: { flexGrow: 1 },
   column: { flex: 1 },
 });

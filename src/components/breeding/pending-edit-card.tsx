@@ -36,7 +36,7 @@ export function PendingEditCard({ entry, isBlocked }: PendingEditCardProps) {
       <VStack gap="md">
         <HStack gap="md">
           <Thumbnail photo={subject?.photo} />
-          <VStack isFlexible gap="xs">
+          <VStack isFlexible gap="xs" align="flex-start">
             <AppText variant="cardTitle" numberOfLines={2}>
               {subject?.name ?? t("breeding.edits.deletedRecord")}
             </AppText>

@@ -3,41 +3,47 @@ import { useController } from "react-hook-form";
 
 import { FieldFrame } from "@/components/forms/field-frame";
 import { TextField } from "@/components/forms/text-field";
-import { Chip } from "@/components/ui/chip";
-import { ChipGroup } from "@/components/ui/chip-group";
+import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
 import type { AnimalForm } from "@/hooks/breeding/use-animal-form";
-import { useSpeciesList } from "@/hooks/catalog/use-catalog";
+import { useSpecies, useSpeciesList } from "@/hooks/catalog/use-catalog";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 
-/** A catalogue species, or Other with a text field. */
+/** A catalogue species, or another one with a text field. */
 export function SpeciesField({ control }: Pick<AnimalForm, "control">) {
-  const speciesList = useSpeciesList();
   const {
     field: { value, onChange },
   } = useController({ control, name: "species" });
+  const speciesList = useSpeciesList();
+  const species = useSpecies(value);
+  const speciesSheet = useDisclosure();
   const [hasChosenOther, setHasChosenOther] = useState(false);
   // Until the catalogue has loaded, an id cannot be told from free text.
-  const isOther = hasChosenOther || (speciesList.length > 0 && speciesList.every(({ id }) => id !== value));
+  const isOther = hasChosenOther || (speciesList.length > 0 && !species);
+  const otherLabel = t("breeding.editor.otherSpecies");
 
   function selectSpecies(speciesId: string | null): void {
     setHasChosenOther(speciesId === null);
     onChange(speciesId ?? "");
   }
 
+  const actions: SheetAction[] = [
+    ...speciesList.map(({ id, name }) => ({ label: name, isSelected: id === value, onPress: () => selectSpecies(id) })),
+    { label: otherLabel, isSelected: isOther, onPress: () => !isOther && selectSpecies(null) },
+  ];
   return (
     <>
       <FieldFrame label={t("breeding.fields.species")}>
-        <ChipGroup role="radiogroup" aria-label={t("breeding.fields.species")}>
-          {speciesList.map(({ id, shortName }) => (
-            <Chip key={id} role="radio" label={shortName} isSelected={id === value} onPress={() => selectSpecies(id)} />
-          ))}
-          <Chip
-            role="radio"
-            label={t("breeding.editor.otherSpecies")}
-            isSelected={isOther}
-            onPress={() => !isOther && selectSpecies(null)}
+        <RowGroup>
+          <ListRow
+            title={species?.name ?? otherLabel}
+            subtitle={species?.scientificName}
+            onPress={speciesSheet.onOpen}
           />
-        </ChipGroup>
+        </RowGroup>
+        <ActionSheet {...speciesSheet} title={t("breeding.fields.species")} actions={actions} />
       </FieldFrame>
       {isOther && (
         <TextField

@@ -2,7 +2,7 @@ import { useRecordSyncStatus } from "@/hooks/breeding/use-record-queue";
 import { useSpeciesName } from "@/hooks/catalog/use-catalog";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
-import { formatAge } from "@/utils/animal-text";
+import { formatRecordAge } from "@/utils/breeding/record-text";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
 import { joinWithCommas, joinWithDots } from "@/utils/join-text";
 
@@ -18,12 +18,12 @@ export function useAnimalSummary({ id, name, morphs, sex, status, species, hatch
   const syncStatus = useRecordSyncStatus(id);
   const sexName = t(`catalog.sex.${sex}`);
   return {
-    facts: joinWithDots(sexName, hatchDate && formatAge(hatchDate, currentDate, "short"), speciesName),
+    facts: joinWithDots(sexName, hatchDate && formatRecordAge(hatchDate, currentDate, "short"), speciesName),
     accessibilityLabel: joinWithCommas(
       name,
       ...morphs,
       sexName,
-      hatchDate && formatAge(hatchDate, currentDate, "long"),
+      hatchDate && formatRecordAge(hatchDate, currentDate, "long"),
       speciesName,
       status !== "active" && t(`breeding.status.${status}`),
       syncStatus !== "synced" && t(`breeding.sync.${syncStatus}`),

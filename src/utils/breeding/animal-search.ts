@@ -1,4 +1,5 @@
 import type { LocalAnimal } from "@/utils/breeding/record-types";
+import { compareStrings } from "@/utils/compare-strings";
 import { foldSearchText } from "@/utils/search-text";
 
 const PADDED_NUMBER_LENGTH = 10;
@@ -22,16 +23,12 @@ const getNameKey = memoizeText(({ name }) =>
   foldSearchText(name.replace(/\d+/g, (digits) => `~${digits.padStart(PADDED_NUMBER_LENGTH, "0")}`)),
 );
 
-function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
-
 function compareNames(first: LocalAnimal, second: LocalAnimal): number {
-  return compareText(getNameKey(first), getNameKey(second));
+  return compareStrings(getNameKey(first), getNameKey(second));
 }
 
 function compareAges(first: LocalAnimal, second: LocalAnimal): number {
-  return compareText(second.hatchDate ?? "", first.hatchDate ?? "") || compareNames(first, second);
+  return compareStrings(second.hatchDate ?? "", first.hatchDate ?? "") || compareNames(first, second);
 }
 
 export function orderAnimals(animals: Iterable<LocalAnimal>, order: AnimalOrder): LocalAnimal[] {

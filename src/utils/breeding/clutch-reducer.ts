@@ -3,8 +3,13 @@ import { listClutchEggs } from "@/utils/breeding/record-tables";
 import type { MutableRecords } from "@/utils/breeding/record-types";
 import { addDaysToIsoDate, type IsoDate } from "@/utils/calendar-date";
 
+// Screens read this date for every clutch after each save, and date arithmetic would dominate that pass.
+const expectedHatchByClutch = new WeakMap<object, IsoDate>();
+
 export function calculateExpectedHatch(clutch: Pick<ClutchRecord, "laidOn" | "incubationDays">): IsoDate {
-  return addDaysToIsoDate(clutch.laidOn, clutch.incubationDays);
+  const expectedHatch = expectedHatchByClutch.get(clutch) ?? addDaysToIsoDate(clutch.laidOn, clutch.incubationDays);
+  expectedHatchByClutch.set(clutch, expectedHatch);
+  return expectedHatch;
 }
 
 /** Added eggs take the lowest free indexes. */

@@ -1,9 +1,18 @@
 import type { Sex } from "@/api/schema";
 import { t } from "@/i18n";
+import { formatAge } from "@/utils/animal-text";
 import { listAnimalPairings, listOffspring } from "@/utils/breeding/lineage";
 import type { BreedingRecords, LocalAnimal } from "@/utils/breeding/record-types";
+import { calculateAgeMonths, type IsoDate } from "@/utils/calendar-date";
 
 const MAX_NAMED_CONFLICT_COUNT = 4;
+const MONTHS_PER_YEAR = 12;
+
+/** Counts years from the second birthday on. Listings stay in months, to agree with the age filter. */
+export function formatRecordAge(hatchDate: IsoDate, currentDate: IsoDate, length: "short" | "long"): string {
+  const years = Math.floor(calculateAgeMonths(hatchDate, currentDate) / MONTHS_PER_YEAR);
+  return years < 2 ? formatAge(hatchDate, currentDate, length) : t(`breeding.ageInYears.${length}`, { years });
+}
 
 /** Returns every morph, hets included: "Lilly White, het Axanthic". */
 export function formatMorphList(morphs: readonly string[]): string {

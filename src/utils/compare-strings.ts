@@ -1,0 +1,4 @@
+/** Compares code units, for ISO dates, ids and sort keys. `localeCompare` is far slower on Hermes. */
+export function compareStrings(first: string, second: string): number {
+  return Number(first > second) - Number(first < second);
+}
