@@ -30,7 +30,6 @@ export function PhotoImage({ photo, isFullSize, style }: PhotoImageProps) {
       return <Image alt="" source={files.getFileUri(photo.localPath)} style={StyleSheet.absoluteFill} />;
     return (
       <>
-        {" "}
         <Image
           alt=""
           source={photo.thumbnailUrl}
