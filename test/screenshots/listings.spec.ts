@@ -41,7 +41,7 @@ async function openFernListing(page: Page, apiUrl: string, viewerKey: string, an
 }
 
 async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).first()).toBeVisible();
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await captureScreen(page, `listings/${name}`);
 }
 

@@ -12,7 +12,7 @@ test("nearby breeders", async ({ page, apiUrl }) => {
 
   await page.getByRole("radio", { name: "100 km" }).click();
   await page.getByRole("button", { name: "Expand the list" }).click();
-  await expect(page.getByText("Velvet Tail Geckos")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Velvet Tail Geckos/ })).toBeVisible();
   await captureScreen(page, "nearby/list-expanded");
 });
 
