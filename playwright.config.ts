@@ -7,6 +7,7 @@ const EXPORT_PORT = 8091;
 /** A running preview, such as that of `npm run dev`. Without it the dev entry is exported and served. */
 const runningAppUrl = process.env.APP_URL;
 const chromiumPath = process.env.CHROMIUM_PATH ?? which.sync("chromium");
+const launchOptions = { executablePath: chromiumPath, args: ["--disable-gpu"] };
 
 export default defineConfig<object, ServerOptions>({
   timeout: 90_000,
@@ -23,10 +24,16 @@ export default defineConfig<object, ServerOptions>({
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: "reduce" },
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: chromiumPath, args: ["--disable-gpu"] },
+    launchOptions,
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
+    {
+      name: "faults",
+      testDir: "test/faults",
+      // The production entry sends no CORS headers, which a phone does not need.
+      use: { launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-web-security"] } },
+    },
     { name: "screenshots", testDir: "test/screenshots", timeout: 240_000, use: { hasDemoData: true } },
     { name: "benchmark", testDir: "test/benchmarks", timeout: 900_000, workers: 1 },
   ],

@@ -3,6 +3,7 @@
 import signal
 import socket
 import sys
+from contextlib import ExitStack
 from dataclasses import replace
 from datetime import timedelta
 from pathlib import Path
@@ -16,6 +17,7 @@ from sqlalchemy import update
 from dev.application import create_dev_app, create_dev_services, create_dev_settings
 from dev.databases import delete_user_data, open_scratch_database
 from dev.demo.seed import seed_demo_data
+from dev.e2e_process_routes import create_process_router
 from dev.fakes import SentMail, TerminalMailer
 from dev.server_process import UNREACHED_RATE_LIMITS
 from lamella.accounts.models import User
@@ -59,6 +61,7 @@ def main(demo: bool = False) -> None:
         open_scratch_database() as database_url,
         TemporaryDirectory() as media_directory,
         socket.create_server(("127.0.0.1", 0)) as listener,
+        ExitStack() as process_stack,
     ):
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, True)
         port = listener.getsockname()[1]
@@ -69,6 +72,7 @@ def main(demo: bool = False) -> None:
             seed_demo_data(settings)
         app = create_dev_app(settings, replace(create_dev_services(), mailer=mailer))
         app.include_router(router)
+        app.include_router(create_process_router(process_stack))
         print(f"api_url=http://127.0.0.1:{port}", flush=True)
         uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)).run([listener])
 
