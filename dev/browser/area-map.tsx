@@ -1,3 +1,7 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
+
 import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
@@ -5,10 +9,7 @@ import { radiusScale, spacingScale } from "@/constants/layout";
 import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
-import { CIRCLE_FRACTION, KM_PER_DEGREE } from "@/utils/map-region";
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
+import { CIRCLE_FRACTION, KM_PER_DEGREE } from "@/utils/nearby/map-region";
 
 /** Draws the circle and the pins at their true positions, with north at the top and without map tiles. */
 export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {

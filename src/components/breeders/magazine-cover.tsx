@@ -11,7 +11,7 @@ import { HStack, VStack } from "@/components/ui/stack";
 import { SCREEN_MARGIN } from "@/constants/layout";
 import { t } from "@/i18n";
 import { joinWithCommas, joinWithDots } from "@/utils/join-text";
-import { formatRating } from "@/utils/star-rating";
+import { formatRating } from "@/utils/reviews/star-rating";
 
 export const COVER_HEIGHT = 350;
 const MAX_LARGE_TITLE_LENGTH = 28;

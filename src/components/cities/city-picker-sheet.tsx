@@ -11,7 +11,7 @@ import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { useDeviceArea } from "@/hooks/cities/use-device-area";
 import { t } from "@/i18n";
-import type { Area } from "@/utils/area";
+import type { Area } from "@/utils/cities/area";
 
 interface AreaSelectionProps {
   onSelect: (area: Area) => void;

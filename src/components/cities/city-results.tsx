@@ -5,7 +5,7 @@ import { RowGroup } from "@/components/ui/row-group";
 import { RowsSkeleton } from "@/components/ui/skeleton";
 import { useCitySearch } from "@/hooks/cities/use-city-search";
 import { t } from "@/i18n";
-import type { Area } from "@/utils/area";
+import type { Area } from "@/utils/cities/area";
 import { joinWithCommas } from "@/utils/join-text";
 
 export function CityResults({ query, onSelect }: { query: string; onSelect: (area: Area) => void }) {

@@ -13,7 +13,7 @@ import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
 import { useOwnListings } from "@/hooks/listings/use-own-listings";
 import { t } from "@/i18n";
 import { filterAnimalsByQuery, orderAnimals } from "@/utils/breeding/animal-search";
-import { isListingActive } from "@/utils/listing-status";
+import { isListingActive } from "@/utils/listings/listing-status";
 
 export function ListableAnimalsScreen() {
   const [searchText, setSearchText] = useState("");

@@ -12,7 +12,7 @@ import { spacingScale } from "@/constants/layout";
 import { t } from "@/i18n";
 import { usePreferencesStore } from "@/state/preferences-store";
 import { joinWithCommas, joinWithDots } from "@/utils/join-text";
-import { shortenCityName } from "@/utils/nearby-text";
+import { shortenCityName } from "@/utils/nearby/nearby-text";
 import { formatDistance } from "@/utils/units";
 
 export function ListingBreederRow({ breeder, distanceKm }: { breeder: BreederSummary; distanceKm: number | null }) {

@@ -6,7 +6,7 @@ import { TextField } from "@/components/forms/text-field";
 import { CurrencyPicker } from "@/components/listings/currency-picker";
 import { textVariants } from "@/constants/text-variants";
 import { t } from "@/i18n";
-import { listingFormSchema, type ListingFormValues } from "@/utils/listing-form-schema";
+import { listingFormSchema, type ListingFormValues } from "@/utils/listings/listing-form-schema";
 import { formatPrice } from "@/utils/number-text";
 
 export function ListingFields({ control }: { control: Control<ListingFormValues, unknown, ListingFormValues> }) {

@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/ui/row-group";
 import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { radiusScale } from "@/constants/layout";
 import { t } from "@/i18n";
-import { formatAncestorCaption, formatAncestorName } from "@/utils/ancestor-text";
+import { formatAncestorCaption, formatAncestorName } from "@/utils/listings/ancestor-text";
 
 export type ParentRole = "sire" | "dam";
 

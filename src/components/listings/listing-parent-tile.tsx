@@ -9,8 +9,8 @@ import { VStack } from "@/components/ui/stack";
 import { radiusScale, spacingScale } from "@/constants/layout";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
-import { formatAncestorCaption, formatAncestorName } from "@/utils/ancestor-text";
 import { joinWithCommas } from "@/utils/join-text";
+import { formatAncestorCaption, formatAncestorName } from "@/utils/listings/ancestor-text";
 
 export function ListingParentTile({ parentRole, parent }: { parentRole: ParentRole; parent: ListingParent | null }) {
   const sheet = useDisclosure();

@@ -18,7 +18,7 @@ import { useNewListingForm } from "@/hooks/listings/use-listing-forms";
 import { useDefaultCurrency, useOwnListings } from "@/hooks/listings/use-own-listings";
 import { t } from "@/i18n";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
-import { isListingActive } from "@/utils/listing-status";
+import { isListingActive } from "@/utils/listings/listing-status";
 import { isActionAllowed } from "@/utils/membership/tier-limits";
 
 /** Asks for an animal unless `animalId` names one. The draft of the form outlives each message that replaces it. */

@@ -13,8 +13,8 @@ import { spacingScale } from "@/constants/layout";
 import { useSpecies } from "@/hooks/catalog/use-catalog";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
+import { explainMorph } from "@/utils/listings/trait-explanation";
 import { parseMorph } from "@/utils/morph-notation";
-import { explainMorph } from "@/utils/trait-explanation";
 
 const TOPICS = [
   { topic: "looks", icon: "eye-outline" },

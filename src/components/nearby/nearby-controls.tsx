@@ -4,7 +4,7 @@ import { HStack, VStack } from "@/components/ui/stack";
 import { TextButton } from "@/components/ui/text-button";
 import { t } from "@/i18n";
 import { usePreferencesStore } from "@/state/preferences-store";
-import { formatRadius } from "@/utils/nearby-text";
+import { formatRadius } from "@/utils/nearby/nearby-text";
 import { formatDistance } from "@/utils/units";
 
 export const RADIUS_CHOICES_KM = [10, 25, 50, 100];

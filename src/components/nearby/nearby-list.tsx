@@ -15,7 +15,7 @@ import { spacingScale } from "@/constants/layout";
 import type { PagedQuery } from "@/hooks/use-paged-query";
 import { t } from "@/i18n";
 import { usePreferencesStore } from "@/state/preferences-store";
-import { formatRadius } from "@/utils/nearby-text";
+import { formatRadius } from "@/utils/nearby/nearby-text";
 
 interface NearbyListProps extends NearbySearchProps {
   ref: Ref<FlashListRef<NearbyBreeder>>;

@@ -10,8 +10,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import type { DeviceArea } from "@/hooks/cities/use-device-area";
 import { useNearbyBreeders } from "@/hooks/nearby/use-nearby-search";
 import { t } from "@/i18n";
-import type { Area } from "@/utils/area";
-import { formatNearbyTitle } from "@/utils/nearby-text";
+import type { Area } from "@/utils/cities/area";
+import { formatNearbyTitle } from "@/utils/nearby/nearby-text";
 
 const DEFAULT_RADIUS_KM = 25;
 

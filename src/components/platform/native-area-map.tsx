@@ -8,7 +8,7 @@ import type { ColorTokens } from "@/constants/colors";
 import { useColorSchemeName, useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
-import { calculateMapRegion } from "@/utils/map-region";
+import { calculateMapRegion } from "@/utils/nearby/map-region";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CIRCLE_FILL_ALPHA_HEX = "1F";

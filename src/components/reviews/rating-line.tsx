@@ -6,7 +6,7 @@ import { Icon } from "@/components/ui/icon";
 import { HStack } from "@/components/ui/stack";
 import { t } from "@/i18n";
 import { joinWithDots } from "@/utils/join-text";
-import { formatRating } from "@/utils/star-rating";
+import { formatRating } from "@/utils/reviews/star-rating";
 
 type Rating = Pick<Magazine, "rating" | "reviewCount">;
 

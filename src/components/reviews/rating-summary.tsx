@@ -11,7 +11,7 @@ import { fontFamilies } from "@/constants/text-variants";
 import { t } from "@/i18n";
 import { joinWithCommas } from "@/utils/join-text";
 import { formatNumber } from "@/utils/number-text";
-import { formatRating, listStarBuckets } from "@/utils/star-rating";
+import { formatRating, listStarBuckets } from "@/utils/reviews/star-rating";
 
 /** The mean rating beside the distribution of the stars. */
 export function RatingSummary({ magazine }: { magazine: Magazine }) {

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { spacingScale } from "@/constants/layout";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
-import { getStarIcon, STAR_VALUES } from "@/utils/star-rating";
+import { getStarIcon, STAR_VALUES } from "@/utils/reviews/star-rating";
 
 export function StarField({ control }: { control: Control<ReviewWrite> }) {
   const { playHaptic } = useServices();

@@ -1,7 +1,7 @@
 import { Chip } from "@/components/ui/chip";
 import { ChipScroller } from "@/components/ui/chip-group";
 import { t } from "@/i18n";
-import { listStarBuckets } from "@/utils/star-rating";
+import { listStarBuckets } from "@/utils/reviews/star-rating";
 
 interface StarFilterProps {
   starCounts: number[];

@@ -1,6 +1,6 @@
 import { Icon } from "@/components/ui/icon";
 import { HStack } from "@/components/ui/stack";
-import { getStarIcon, STAR_VALUES } from "@/utils/star-rating";
+import { getStarIcon, STAR_VALUES } from "@/utils/reviews/star-rating";
 
 /** Decorative: the element around it has the label. */
 export function StarRow({ rating, size = 14 }: { rating: number; size?: number }) {

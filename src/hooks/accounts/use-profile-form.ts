@@ -11,8 +11,8 @@ import { useSubmitForm, type SubmitForm, type SubmitFormOptions } from "@/hooks/
 import { useResolvePhoto } from "@/hooks/media/use-photo-upload";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
-import type { Area } from "@/utils/area";
 import { pickChangedFields } from "@/utils/changed-fields";
+import type { Area } from "@/utils/cities/area";
 import { navigateBack } from "@/utils/navigation";
 
 const nameSchema = z

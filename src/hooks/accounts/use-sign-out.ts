@@ -8,7 +8,7 @@ import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
 import type { Confirmation } from "@/services/types";
 import { endAuthSession } from "@/state/auth-store";
-import { deleteUnreferencedPhotos } from "@/state/local-photos";
+import { deleteUnreferencedPhotos } from "@/state/media/local-photos";
 import { deleteUserState } from "@/state/user-store";
 
 function buildConfirmation(unsyncedEditCount: number): Confirmation {

@@ -1,7 +1,7 @@
 import type { ListingSummary } from "@/api/schema";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
 import { useOwnListings } from "@/hooks/listings/use-own-listings";
-import { isListingActive } from "@/utils/listing-status";
+import { isListingActive } from "@/utils/listings/listing-status";
 
 /** Returns the animal's available or reserved listing. Undefined also while that is unknown, as it is offline. */
 export function useActiveListing(animalId: string): ListingSummary | undefined {

@@ -6,9 +6,9 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
 import { useAuthStore } from "@/state/auth-store";
-import { cacheMessage, cacheReadMarker } from "@/state/chat-cache";
-import { removeOutboxEntry, retryFailedMessages } from "@/state/chat-outbox";
-import { startOutboxSender } from "@/state/chat-outbox-sender";
+import { cacheMessage, cacheReadMarker } from "@/state/chat/chat-cache";
+import { removeOutboxEntry, retryFailedMessages } from "@/state/chat/chat-outbox";
+import { startOutboxSender } from "@/state/chat/chat-outbox-sender";
 import { restartQueries } from "@/state/restart-queries";
 import { maintainSocket } from "@/state/socket-store";
 

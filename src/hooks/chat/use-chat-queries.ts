@@ -4,7 +4,7 @@ import type { ChatMessage, ChatSummary, ChatThread } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
-import { chatQueryKeys } from "@/state/chat-cache";
+import { chatQueryKeys } from "@/state/chat/chat-cache";
 import { PERSISTED_QUERY_OPTIONS } from "@/state/query-cache";
 
 const MESSAGE_PAGE_SIZE = 40;

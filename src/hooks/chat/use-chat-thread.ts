@@ -10,8 +10,8 @@ import { useApi } from "@/hooks/use-api";
 import { probeServer } from "@/hooks/use-connection-recovery";
 import type { PagedQuery } from "@/hooks/use-paged-query";
 import { useServices } from "@/hooks/use-services";
-import { pruneChatCache } from "@/state/chat-cache";
-import { enqueueMessage, removeOutboxEntry, retryFailedMessages } from "@/state/chat-outbox";
+import { pruneChatCache } from "@/state/chat/chat-cache";
+import { enqueueMessage, removeOutboxEntry, retryFailedMessages } from "@/state/chat/chat-outbox";
 import { buildThreadMessages, type MessageContent, type ThreadMessage } from "@/utils/chat/thread-messages";
 
 export interface ChatThreadState {

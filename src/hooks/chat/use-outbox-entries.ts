@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/accounts/use-account";
-import { getOutboxStore } from "@/state/chat-outbox";
+import { getOutboxStore } from "@/state/chat/chat-outbox";
 import type { OutboxEntry } from "@/utils/chat/outbox-entry";
 
 export function useOutboxEntries(): OutboxEntry[] {

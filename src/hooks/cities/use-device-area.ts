@@ -9,7 +9,7 @@ import {
 import type { ApiClient } from "@/api/client";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useApi } from "@/hooks/use-api";
-import type { Area } from "@/utils/area";
+import type { Area } from "@/utils/cities/area";
 
 const MAX_POSITION_AGE_MS = 10 * 60_000;
 

@@ -10,7 +10,7 @@ import { useRequestPushPermission } from "@/hooks/notifications/use-push-permiss
 import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
-import { listingFormSchema, type ListingFormValues } from "@/utils/listing-form-schema";
+import { listingFormSchema, type ListingFormValues } from "@/utils/listings/listing-form-schema";
 import { navigateBack } from "@/utils/navigation";
 import { formatTypedDecimal } from "@/utils/typed-decimal";
 

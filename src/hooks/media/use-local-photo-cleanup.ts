@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useServices } from "@/hooks/use-services";
-import { deleteUnreferencedPhotos } from "@/state/local-photos";
+import { deleteUnreferencedPhotos } from "@/state/media/local-photos";
 
 export function useLocalPhotoCleanup(): void {
   const { files } = useServices();

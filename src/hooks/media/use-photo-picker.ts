@@ -10,7 +10,7 @@ import type { LocalPhoto } from "@/api/upload-photo";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
-import { storeLocalPhoto } from "@/state/local-photos";
+import { storeLocalPhoto } from "@/state/media/local-photos";
 import { showErrorToast } from "@/state/toast";
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

@@ -7,7 +7,7 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useDeviceArea, type DeviceArea } from "@/hooks/cities/use-device-area";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
-import type { Area } from "@/utils/area";
+import type { Area } from "@/utils/cities/area";
 
 interface SearchArea {
   area: Area | null;

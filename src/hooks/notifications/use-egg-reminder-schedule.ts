@@ -6,7 +6,7 @@ import { useTogglesQuery } from "@/hooks/notifications/use-notification-toggles"
 import { usePushPermission } from "@/hooks/notifications/use-push-permission";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { useServices } from "@/hooks/use-services";
-import { replaceEggReminders } from "@/state/egg-reminder-schedule";
+import { replaceEggReminders } from "@/state/notifications/egg-reminder-schedule";
 import { planEggReminders } from "@/utils/notifications/egg-reminders";
 
 /** Keeps the device's scheduled reminders equal to the incubating eggs, including edits that are not synced yet. */

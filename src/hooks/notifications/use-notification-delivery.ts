@@ -12,7 +12,7 @@ import { useApi } from "@/hooks/use-api";
 import { useIsAppActive } from "@/hooks/use-is-app-active";
 import { useServices } from "@/hooks/use-services";
 import { useAuthStore } from "@/state/auth-store";
-import { isScheduledOnDevice, replaceEggReminders } from "@/state/egg-reminder-schedule";
+import { isScheduledOnDevice, replaceEggReminders } from "@/state/notifications/egg-reminder-schedule";
 import { restartQueries } from "@/state/restart-queries";
 import { useSocketStore } from "@/state/socket-store";
 import { describeInboxEntry } from "@/utils/notifications/notification-content";

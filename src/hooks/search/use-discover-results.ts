@@ -8,7 +8,7 @@ import { useListingCount } from "@/hooks/search/use-listing-counts";
 import { useApi } from "@/hooks/use-api";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
-import { findLastResults, saveLastResults, type DiscoverSearch } from "@/state/discover-store";
+import { findLastResults, saveLastResults, type DiscoverSearch } from "@/state/search/discover-store";
 
 interface DiscoverResults {
   listingsQuery: PagedQuery<ListingSummary>;

@@ -4,7 +4,7 @@ import type { ListingSort } from "@/api/schema";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useSpeciesName } from "@/hooks/catalog/use-catalog";
 import { useListingCurrencies } from "@/hooks/search/use-listing-currencies";
-import { getDiscoverSearchStore, type DiscoverSearch } from "@/state/discover-store";
+import { getDiscoverSearchStore, type DiscoverSearch } from "@/state/search/discover-store";
 import { listActiveFilters, type ActiveFilter } from "@/utils/search/active-filters";
 import { applyCurrencyRule, type SearchFilters } from "@/utils/search/filters";
 

@@ -12,7 +12,7 @@ import { useApi } from "@/hooks/use-api";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
-import { getDiscoverSearchStore } from "@/state/discover-store";
+import { getDiscoverSearchStore } from "@/state/search/discover-store";
 import { describeSearch } from "@/utils/search/active-filters";
 import { NO_FILTERS } from "@/utils/search/filters";
 

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useDiscoverSearch } from "@/hooks/search/use-discover-search";
 import { useAndroidBackButton } from "@/hooks/use-android-back-button";
-import { getRecentQueriesStore } from "@/state/discover-store";
+import { getRecentQueriesStore } from "@/state/search/discover-store";
 import type { SearchFilters } from "@/utils/search/filters";
 import { foldSearchText } from "@/utils/search-text";
 

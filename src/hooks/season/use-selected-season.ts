@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useSeasonIndex } from "@/hooks/season/use-season-index";
 import { useCurrentDate } from "@/hooks/use-current-date";
-import { getSeasonStore } from "@/state/season-store";
+import { getSeasonStore } from "@/state/season/season-store";
 import { parseIsoDate } from "@/utils/calendar-date";
 import { getDefaultSeason } from "@/utils/season/season-summary";
 

@@ -3,10 +3,11 @@ import type { ApiClient } from "@/api/client";
 import { emitMessage, type ApiSocket } from "@/api/socket";
 import { isLocalPhoto, uploadPhoto } from "@/api/upload-photo";
 import type { FileStore } from "@/services/types";
-import { cacheMessage } from "@/state/chat-cache";
-import { failSendingMessages, getOutboxStore, removeOutboxEntry, updateOutboxEntry } from "@/state/chat-outbox";
 import { useConnectionStore } from "@/state/connection-store";
 import type { OutboxEntry } from "@/utils/chat/outbox-entry";
+
+import { cacheMessage } from "./chat-cache";
+import { failSendingMessages, getOutboxStore, removeOutboxEntry, updateOutboxEntry } from "./chat-outbox";
 
 interface SenderContext {
   userId: string;

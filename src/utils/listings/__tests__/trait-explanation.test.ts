@@ -1,5 +1,5 @@
 import { getServerSpecies } from "@/test/factories/server-catalog";
-import { explainMorph } from "@/utils/trait-explanation";
+import { explainMorph } from "@/utils/listings/trait-explanation";
 
 it.each([
   ["Eclipse", { kind: "recessive", name: "Eclipse" }],

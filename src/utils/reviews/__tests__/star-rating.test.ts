@@ -1,4 +1,4 @@
-import { getStarIcon, listStarBuckets } from "@/utils/star-rating";
+import { getStarIcon, listStarBuckets } from "@/utils/reviews/star-rating";
 
 it.each([
   [4.2, "star-outline"],

@@ -4,7 +4,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { LocalPhoto } from "@/api/upload-photo";
 import type { FileStore } from "@/services/types";
 import { deviceStorage, listUserStorageKeys } from "@/state/storage";
-import { isTruncatedJpeg } from "@/utils/jpeg";
+import { isTruncatedJpeg } from "@/utils/media/jpeg";
 
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.85;

@@ -1,4 +1,4 @@
-import { formatNearbyTitle, formatRadius } from "@/utils/nearby-text";
+import { formatNearbyTitle, formatRadius } from "@/utils/nearby/nearby-text";
 
 it.each([
   ["km", "25 km"],

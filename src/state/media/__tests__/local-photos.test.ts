@@ -1,5 +1,5 @@
 import { createDraftStorage } from "@/state/form-drafts";
-import { deleteUnreferencedPhotos } from "@/state/local-photos";
+import { deleteUnreferencedPhotos } from "@/state/media/local-photos";
 
 it("deletes only the photos that no draft refers to", () => {
   const files = { listFilePaths: () => ["photos/user-1/a.jpg", "photos/user-1/b.jpg"], deleteFile: jest.fn() };

@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { isTruncatedJpeg } from "@/utils/jpeg";
+import { isTruncatedJpeg } from "@/utils/media/jpeg";
 
 const jpegBytes = readFileSync("dev/demo-images/crested-flame-1.jpg");
 
