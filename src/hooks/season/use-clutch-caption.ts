@@ -12,7 +12,9 @@ export function useClutchCaption(clutch: LinkedClutch, { hasName = true } = {}):
   const temperatureUnit = usePreferencesStore((state) => state.temperatureUnit);
   return joinWithDots(
     hasName && formatClutchName(clutch),
-    t("season.clutch.laidDate", { date: formatSeasonDate(clutch.laidOn, currentDate) }),
+    t(hasName ? "season.clutch.lowercaseLaidDate" : "season.clutch.laidDate", {
+      date: formatSeasonDate(clutch.laidOn, currentDate),
+    }),
     clutch.incubationTempC !== null && formatTemperature(clutch.incubationTempC, temperatureUnit),
   );
 }

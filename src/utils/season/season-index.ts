@@ -1,6 +1,7 @@
 import type { ClutchRecord, EggRecord, PairingRecord } from "@/api/schema";
 import type { BreedingRecords, LocalAnimal } from "@/utils/breeding/record-types";
 import type { IsoDate } from "@/utils/calendar-date";
+import { compareStrings } from "@/utils/compare-strings";
 
 export const PARENT_SEXES = ["male", "female"] as const;
 export type ParentSex = (typeof PARENT_SEXES)[number];
@@ -42,11 +43,6 @@ export interface SeasonIndex {
 }
 
 const indexCache = new WeakMap<BreedingRecords, SeasonIndex>();
-
-/** For ISO dates and ids, which need no locale. `localeCompare` is far slower on Hermes. */
-export function compareStrings(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
-}
 
 export function isIncubatingClutch(clutch: LinkedClutch): clutch is IncubatingClutch {
   return clutch.expectedHatch !== null;

@@ -1,9 +1,9 @@
 import type { LocalAnimal } from "@/utils/breeding/record-types";
 import type { IsoDate } from "@/utils/calendar-date";
+import { compareStrings } from "@/utils/compare-strings";
 import { countEggs, type EggCounts } from "@/utils/season/egg-counts";
 import { getHatchCountdown } from "@/utils/season/hatch-countdown";
 import {
-  compareStrings,
   type IncubatingClutch,
   type LinkedClutch,
   type LinkedPairing,
