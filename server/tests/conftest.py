@@ -122,4 +122,4 @@ def live_url(session_client):
 def open_socket(live_url, runtime):
     """Return the function that connects a SocketClient with a token. The sockets close when the test ends."""
     with ExitStack() as stack:
-        yield lambda token, url=live_url: stack.enter_context(closing(SocketClient(url, token)))
+        yield lambda token: stack.enter_context(closing(SocketClient(live_url, token)))

@@ -8,6 +8,7 @@ from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, UserSummary, build_user_summary
 from lamella.blocks.models import Block
 from lamella.core.errors import InvalidInputError, NotFoundError
+from lamella.core.index_hints import force_index
 from lamella.core.pagination import Page, PageParameters, select_newest_page, split_page
 from lamella.core.runtime import Transaction
 
@@ -37,6 +38,7 @@ def list_blocked_users(transaction: Transaction, *, blocker_id: UUID, page: Page
         .where(Block.blocker_id == blocker_id, ~User.hidden)
         .options(load_only(*USER_SUMMARY_COLUMNS))
     )
+    statement = force_index(statement, Block, "ix_block_blocker_id_id")
     rows = transaction.session.execute(select_newest_page(statement, Block.id, page)).all()
     page_rows, next_cursor = split_page(rows, limit=page.limit, get_sort_key=lambda row: row.id)
     items = [build_user_summary(row.User, public_url=transaction.public_url) for row in page_rows]

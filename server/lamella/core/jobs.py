@@ -1,5 +1,6 @@
 """Periodic work. Every process runs every job, so a job claims its rows with SKIP LOCKED."""
 
+import logging
 from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -19,6 +20,8 @@ class Job:
 @contextmanager
 def run_scheduler(runtime: Runtime, jobs: Iterable[Job]) -> Iterator[None]:
     """Run each of `jobs` at once, which catches up after downtime, and then at its interval."""
+    # The scheduler warns at each interval that a long job outlasts. The executor's logger reports a job's errors.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"coalesce": True, "misfire_grace_time": None})
     for job in jobs:
         scheduler.add_job(
