@@ -14,9 +14,11 @@ from markdown_it import MarkdownIt
 from markupsafe import Markup
 
 from lamella.core.dependencies import CurrentTransaction
+from lamella.core.errors import ApiError
 from lamella.editor.authentication import CSRF_COOKIE, OptionalEditor, set_editor_cookie
 from lamella.media.schemas import build_photo
 from lamella.moderation.queue import MAX_COUNTED_OPEN_CASES, count_open_cases
+from lamella.web.error_pages import HtmlErrorRoute
 from lamella.web.templating import create_html_response, create_template_environment
 
 
@@ -66,6 +68,12 @@ class PageRenderer:
 
 
 Renderer = Annotated[PageRenderer, Depends()]
+
+
+class EditorRoute(HtmlErrorRoute):
+    def render_error(self, error: ApiError) -> HTMLResponse:
+        html = _environment.get_template("error.html.jinja").render(editor=None, error_code=error.body.code)
+        return create_html_response(html, status_code=error.status_code)
 
 
 def create_redirect(path: str) -> RedirectResponse:

@@ -6,12 +6,12 @@ from fastapi import APIRouter, Query, Response
 from lamella.core.dependencies import CurrentTransaction
 from lamella.core.pagination import PageParameters
 from lamella.editor.authentication import CSRF_CHECK, EDITOR_CHECK
-from lamella.editor.rendering import Renderer, create_redirect
+from lamella.editor.rendering import EditorRoute, Renderer, create_redirect
 from lamella.moderation.models import CaseStatus
 from lamella.moderation.queue import list_queue
 from lamella.workflows import case_decisions
 
-router = APIRouter(prefix="/editor/reports", dependencies=[EDITOR_CHECK])
+router = APIRouter(prefix="/editor/reports", route_class=EditorRoute, dependencies=[EDITOR_CHECK])
 
 
 class QueueParameters(PageParameters):

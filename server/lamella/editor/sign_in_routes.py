@@ -22,13 +22,13 @@ from lamella.editor.authentication import (
     SIGN_IN_PATH,
     set_editor_cookie,
 )
-from lamella.editor.rendering import Renderer, create_redirect
+from lamella.editor.rendering import EditorRoute, Renderer, create_redirect
 from lamella.workflows.session_revocation import revoke_auth_session
 
 EMAIL_ADAPTER = TypeAdapter[str](Email)
 FormField = Annotated[str, Form()]
 
-router = APIRouter(prefix="/editor")
+router = APIRouter(prefix="/editor", route_class=EditorRoute)
 
 
 @router.get("/sign-in")

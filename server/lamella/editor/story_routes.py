@@ -9,18 +9,19 @@ from lamella.core.database import generate_id
 from lamella.core.dependencies import CurrentTransaction
 from lamella.core.pagination import PageParameters
 from lamella.editor.authentication import CSRF_CHECK, EDITOR_CHECK, HasCsrfToken, SignedInEditor
-from lamella.editor.rendering import Renderer, create_redirect, render_markdown
+from lamella.editor.rendering import EditorRoute, Renderer, create_redirect, render_markdown
 from lamella.editor.story_form import StoryForm, StoryFormError, validate_story_form
 from lamella.media.conversion_pool import convert_image_in_pool
 from lamella.media.schemas import Photo, build_photo
 from lamella.media.service import check_upload_limits, store_upload
 from lamella.posts import publishing
 from lamella.posts.schemas import StoryKind
+from lamella.posts.visibility import PostNotFoundError
 from lamella.web.templating import create_html_response
 
-router = APIRouter(prefix="/editor", dependencies=[EDITOR_CHECK])
+router = APIRouter(prefix="/editor", route_class=EditorRoute, dependencies=[EDITOR_CHECK])
 # Its route checks the session itself, because a redirect to Sign in would lose the submitted text.
-save_router = APIRouter(prefix="/editor")
+save_router = APIRouter(prefix="/editor", route_class=EditorRoute)
 
 
 class StoryListParameters(PageParameters):
@@ -46,7 +47,7 @@ def show_story_form(
 ) -> Response:
     story = publishing.find_story(transaction.session, story_id=story_id)
     if story is None:
-        return renderer.render_page("story_not_found", status_code=404)
+        raise PostNotFoundError(story_id)
     form = StoryForm.from_story(transaction.session, story)
     return renderer.render_page("story_form", story_id=story_id, form=form, story=story, notice=notice)
 

@@ -34,7 +34,6 @@ def _send_next_batch(transaction: Transaction) -> bool:
         user_ids=user_ids,
         kind=NotificationKind.DAILY_STORY,
         subject_id=story.id,
-        actor=session.get_one(User, story.author_id),
         text=story.title,
         photo=story.photos[0] if story.photos else None,
     )

@@ -25,7 +25,8 @@ class Post(Base):
 
     # The client generates it, so that a retried request finds the first row.
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    author_id: Mapped[UUID] = mapped_column(ForeignKey("user.id", ondelete="CASCADE"), index=True)
+    # None for a published story whose editor has deleted their account.
+    author_id: Mapped[UUID | None] = mapped_column(ForeignKey("user.id", ondelete="CASCADE"), index=True)
     kind: Mapped[PostKind]
     body: Mapped[str] = mapped_column(MEDIUMTEXT)
     photos: Mapped[list[StoredPhoto]] = mapped_column(JSON, default=list)

@@ -12,13 +12,15 @@ from sqlalchemy.orm import Session, defer
 
 from lamella.core.pagination import PageParameters, split_page
 from lamella.core.runtime import Transaction
-from lamella.media.models import StoredPhoto, Upload
+from lamella.media.models import StoredPhoto
+from lamella.notifications.models import Notification
 from lamella.notifications.service import delete_notifications
 from lamella.posts.feed_page import select_feed_page
 from lamella.posts.models import Post, PostKind, StoryBroadcast
 from lamella.posts.visibility import PostNotFoundError
 
 WORDS_PER_MINUTE = 200
+STORY_KINDS = [PostKind.STORY, PostKind.COLUMN]
 
 StorySection = Literal["story", "column", "drafts"]
 
@@ -54,9 +56,6 @@ def save_story(transaction: Transaction, *, story_id: UUID, editor_id: UUID, con
     story.reading_minutes = math.ceil(len(content.body.split()) / WORDS_PER_MINUTE)
     story.featured_breeder_id = content.featured_breeder_id
     story.photos = [content.cover] if content.cover else []
-    if content.cover:
-        # The cover must not be deleted with the account of another editor who uploaded it.
-        session.execute(update(Upload).filter_by(key=content.cover["key"]).values(owner_id=story.author_id))
     session.flush()
     return story
 
@@ -89,11 +88,24 @@ def delete_story(session: Session, *, story_id: UUID) -> None:
     delete_notifications(session, subject_id=story_id)
 
 
+def detach_editor(session: Session, *, editor_id: UUID, photo_keys: Sequence[str]) -> None:
+    """Keep published stories through the deletion of `editor_id`, without that author and the covers `photo_keys`."""
+    stories = update(Post).where(Post.kind.in_(STORY_KINDS))
+    session.execute(stories.filter_by(author_id=editor_id, was_ever_published=True).values(author_id=None))
+    session.execute(stories.where(Post.photos[0, "key"].as_string().in_(photo_keys)).values(photos=[]))
+    session.execute(
+        update(Notification)
+        .where(Notification.subject_id == Post.id, Post.kind.in_(STORY_KINDS))
+        .where(Notification.photo["key"].as_string().in_(photo_keys))
+        .values(photo=None)
+    )
+
+
 def list_editable_stories(
     session: Session, *, section: StorySection, page: PageParameters
 ) -> tuple[Sequence[Post], str | None]:
     """Return a page of the drafts of both kinds or the published posts of one kind, and its next cursor."""
-    kinds = [PostKind.STORY, PostKind.COLUMN] if section == "drafts" else [PostKind(section)]
+    kinds = STORY_KINDS if section == "drafts" else [PostKind(section)]
     stories = select(Post).where(Post.kind.in_(kinds), Post.is_draft == (section == "drafts")).options(defer(Post.body))
     rows = session.scalars(select_feed_page(stories, page)).all()
     return split_page(rows, limit=page.limit, get_sort_key=lambda story: (story.published_at, story.id))

@@ -73,4 +73,5 @@ class StorySummary(ApiModel):
 class Story(StorySummary):
     # Markdown.
     body: str
-    author: UserSummary
+    # None if the editor's account is deleted or hidden.
+    author: UserSummary | None

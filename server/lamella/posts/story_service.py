@@ -19,9 +19,9 @@ _Author = aliased(User)
 _STORIES_WITH_BREEDER = (
     select(Post, User)
     .prefix_with("STRAIGHT_JOIN")
-    .join_from(Post, _Author, _Author.id == Post.author_id)
+    .outerjoin_from(Post, _Author, (_Author.id == Post.author_id) & ~_Author.hidden)
     .outerjoin(User, (User.id == Post.featured_breeder_id) & User.is_breeder & ~User.hidden)
-    .where(Post.kind != PostKind.LOUNGE, ~Post.is_draft, ~_Author.hidden)
+    .where(Post.kind != PostKind.LOUNGE, ~Post.is_draft)
     .options(load_only(*USER_SUMMARY_COLUMNS))
 )
 
@@ -44,7 +44,7 @@ def load_story(transaction: Transaction, *, story_id: UUID) -> Story:
     return Story(
         **dict(_build_summary(transaction, post, breeder)),
         body=post.body,
-        author=build_user_summary(author, public_url=transaction.public_url),
+        author=author and build_user_summary(author, public_url=transaction.public_url),
     )
 
 

@@ -23,7 +23,7 @@ def is_visible_author(author: type[User]) -> ColumnElement[bool]:
 
 # STRAIGHT_JOIN keeps the optimizer from starting at a small user table and sorting all of its posts.
 VISIBLE_LOUNGE_POSTS = (
-    select(Post.id, Post.author_id)
+    select(Post.id)
     .prefix_with("STRAIGHT_JOIN")
     .join(User, User.id == Post.author_id)
     .where(Post.kind == PostKind.LOUNGE, ~Post.is_draft, ~Post.hidden, is_visible_author(User))
@@ -32,8 +32,8 @@ VISIBLE_LOUNGE_POSTS = (
 
 def require_visible_post(session: Session, *, post_id: UUID, viewer_id: UUID) -> UUID:
     """Return the author id of a lounge post, or raise PostNotFoundError unless `viewer_id` can see it."""
-    row = session.execute(VISIBLE_LOUNGE_POSTS.where(Post.id == post_id), {"viewer_id": viewer_id}).first()
-    if row is None:
+    statement = VISIBLE_LOUNGE_POSTS.with_only_columns(Post.author_id).where(Post.id == post_id)
+    author_id = session.scalar(statement, {"viewer_id": viewer_id})
+    if author_id is None:
         raise PostNotFoundError(post_id)
-    _, author_id = row
     return author_id

@@ -1,18 +1,13 @@
 """Renders the public pages, including those for errors."""
 
-from collections.abc import Callable, Coroutine
-from typing import Any
-
-from fastapi import Request, Response
-from fastapi.exceptions import RequestValidationError
 from fastapi.responses import HTMLResponse
-from fastapi.routing import APIRoute
 
 from lamella.catalog.service import SPECIES_BY_ID
-from lamella.core.errors import GoneError, InvalidInputError, NotFoundError
+from lamella.core.errors import ApiError, GoneError
 from lamella.core.runtime import Transaction
 from lamella.web import formatting
 from lamella.web.display_images import get_display_url
+from lamella.web.error_pages import HtmlErrorRoute
 from lamella.web.preview_images import PREVIEW_HEIGHT, PREVIEW_WIDTH
 from lamella.web.templating import create_html_response, create_template_environment
 
@@ -37,21 +32,10 @@ def render_page(transaction: Transaction, page_name: str, *, app_path: str, **co
     return create_html_response(html)
 
 
-class PageRoute(APIRoute):
-    """Answers a link that leads nowhere with a page instead of the API's JSON error."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_page_request(request: Request) -> Response:
-            try:
-                return await handle_request(request)
-            except GoneError:
-                return create_html_response(_render_template("withdrawn", app_path="/"), status_code=410)
-            except (NotFoundError, InvalidInputError, RequestValidationError):
-                return create_html_response(_render_template("not-found", app_path="/"), status_code=404)
-
-        return handle_page_request
+class PageRoute(HtmlErrorRoute):
+    def render_error(self, error: ApiError) -> HTMLResponse:
+        page_name, status_code = ("withdrawn", 410) if isinstance(error, GoneError) else ("not-found", 404)
+        return create_html_response(_render_template(page_name, app_path="/"), status_code=status_code)
 
 
 def _render_template(page_name: str, *, app_path: str, **context: object) -> str:

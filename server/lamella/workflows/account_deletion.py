@@ -8,20 +8,26 @@ from lamella.chat.connection_service import close_revoked_sockets
 from lamella.core.runtime import Transaction
 from lamella.media.models import Upload
 from lamella.media.storage import delete_photo_files
+from lamella.moderation.models import ModerationCase, ReportTargetType
 from lamella.notifications.service import delete_notifications
 from lamella.posts.models import Post
+from lamella.posts.publishing import detach_editor
 
 
 def delete_account(transaction: Transaction, *, user: User) -> None:
     """Delete `user`. Foreign keys remove most of their rows; the steps here cover what a cascade cannot."""
     session = transaction.session
+    # A code sign-in and an editor's decision lock these rows before the user's, so the same order avoids a deadlock.
+    session.execute(delete(OneTimeCode).filter_by(email=user.email))
+    session.execute(delete(ModerationCase).filter_by(target_type=ReportTargetType.USER, target_id=user.id))
     # Every insert that refers to the user waits for this lock, so nothing is added behind the steps below.
     lock_user(session, user_id=user.id)
-    photo_keys = session.scalars(select(Upload.key).where(Upload.owner_id == user.id)).all()
 
+    photo_keys = session.scalars(select(Upload.key).where(Upload.owner_id == user.id)).all()
+    if user.is_editor:
+        detach_editor(session, editor_id=user.id, photo_keys=photo_keys)
     for post_id in session.scalars(select(Post.id).where(Post.author_id == user.id)).all():
         delete_notifications(session, subject_id=post_id)
-    session.execute(delete(OneTimeCode).where(OneTimeCode.email == user.email))
     session.execute(delete(User).where(User.id == user.id))
 
     close_revoked_sockets(transaction, user_id=user.id)

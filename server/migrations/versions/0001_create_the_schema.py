@@ -290,7 +290,7 @@ def upgrade() -> None:
     op.create_table(
         "post",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
-        sa.Column("author_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("author_id", database.BinaryUuid(length=16), nullable=True),
         sa.Column(
             "kind", sa.Enum("lounge", "story", "column", name="postkind", native_enum=False, length=24), nullable=False
         ),

@@ -61,6 +61,7 @@ def use_marketplace_features(user, *, peer):
         buyer.put(f"/me/saved-listings/{listing['id']}").raise_for_status()
         create_message(buyer, seller, message, listingId=listing["id"])
         send_report(buyer, "listing", listing["id"], details=message).raise_for_status()
+        send_report(buyer, "user", seller.user_id).raise_for_status()
         write_review(buyer, seller)
     # The alert of this listing stays queued.
     create_listing(user, name=MARKER, photoUrls=[upload_photo(user)["url"]])

@@ -22,6 +22,15 @@ def test_story_push_follows_daily_toggle(keeper, editor, runtime, push_sender, i
     assert list_push_texts(push_sender, keeper) == expected_texts
 
 
+def test_story_push_reaches_user_who_blocked_its_editor(keeper, editor, runtime, push_sender):
+    keeper.put(f"/blocked-users/{editor.user_id}").raise_for_status()
+    publish_story(editor, title="Fired up")
+
+    send_story_notifications(runtime)
+
+    assert list_push_texts(push_sender, keeper) == ["Fired up"]
+
+
 def test_publish_request_leaves_pushes_to_job(keeper, editor_tool, push_sender):
     editor_tool.save_story()
 

@@ -2,6 +2,7 @@ from uuid import uuid4
 
 from fastapi.testclient import TestClient
 
+from tests.support.photos import encode_image
 from tests.support.users import PASSWORD
 
 
@@ -18,6 +19,10 @@ class EditorBrowser(TestClient):
 
     def sign_in(self, user, password=PASSWORD):
         return self.submit_form("/editor/sign-in/password", email=user.email, password=password)
+
+    def upload_cover(self):
+        """Upload an image and return its URL."""
+        return self.submit_form("/editor/covers", files={"file": encode_image()}).raise_for_status().json()["url"]
 
     def submit_story(self, story_id=None, **fields):
         defaults = {"intent": "publish", "title": "Fired up", "body": "After dark."}

@@ -37,6 +37,10 @@ def get_post(viewer, post):
     return viewer.get(f"/posts/{post['id']}").raise_for_status().json()
 
 
+def get_story(viewer, story_id):
+    return viewer.get(f"/stories/{story_id}").raise_for_status().json()
+
+
 def list_field(viewer, path, field):
     """Return `field` of each item on the first page of the list at `path`."""
     return [item[field] for item in viewer.get(path).raise_for_status().json()["items"]]

@@ -19,14 +19,15 @@ const SUGGESTION_COUNT = 2;
 
 export function StoryArticle({ story }: { story: Story }) {
   const { author, featuredBreeder } = story;
+  const authorName = author?.name ?? t("posts.story.defaultAuthor");
   return (
     <VStack gap="xl">
       <VStack>
         <Divider />
         <ListRow
-          title={author.name}
+          title={authorName}
           subtitle={joinWithDots(formatDate(getPublicationDate(story), "long"), formatReadingTime(story))}
-          leading={<Avatar name={author.name} photo={author.avatar} />}
+          leading={<Avatar name={authorName} photo={author?.avatar ?? null} />}
         />
         <Divider />
       </VStack>
