@@ -9,7 +9,6 @@ import { ToggleField } from "@/components/forms/toggle-field";
 import { PhotoField } from "@/components/media/photo-field";
 import { ContentSection } from "@/components/ui/content-section";
 import { ListRow } from "@/components/ui/list-row";
-import { NotFoundScreen } from "@/components/ui/not-found-screen";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { TextButton } from "@/components/ui/text-button";
@@ -19,22 +18,7 @@ import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 import { joinWithDots } from "@/utils/join-text";
 
-function openProfileEditor(): void {
-  router.push("/settings/profile");
-}
-
 export function MagazineEditorScreen() {
-  if (useAccount().isBreeder) return <MagazineForm />;
-  return (
-    <NotFoundScreen
-      title={t("breeders.editor.keeperTitle")}
-      message={t("common.errors.breeder_required")}
-      action={{ label: t("breeders.editor.keeperAction"), onPress: openProfileEditor }}
-    />
-  );
-}
-
-function MagazineForm() {
   const account = useAccount();
   const editor = useMagazineForm();
   const previewSheet = useDisclosure();
@@ -74,7 +58,7 @@ function MagazineForm() {
             icon="location-outline"
             title={t("breeders.editor.profile")}
             subtitle={joinWithDots(account.shopName ?? account.displayName, account.city)}
-            onPress={openProfileEditor}
+            onPress={() => router.push("/settings/profile")}
           />
           <ToggleField
             control={control}

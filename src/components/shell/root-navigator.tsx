@@ -6,6 +6,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 
 import { AccountGate } from "@/components/accounts/account-gate";
+import { BreederGate } from "@/components/accounts/breeder-gate";
 import { BackgroundTasks } from "@/components/shell/background-tasks";
 import { ToastHost } from "@/components/ui/toast-host";
 import { WindowInsetsProvider } from "@/components/ui/window-insets";
@@ -14,6 +15,8 @@ import { useColorSchemeName, useColorTokens } from "@/hooks/use-color-tokens";
 
 /** The targets of shared links. Every other route needs an account. */
 const PUBLIC_ROUTE_PATTERN = /^(\+not-found|b\/\[slug\]\/(index|listings|reviews)|l\/\[id\]|a\/\[id\])$/;
+const BREEDER_ROUTE_PATTERN =
+  /^(animals|clutches|eggs|export|import|inbreeding|labels|listings|magazine|pairings|pending-edits)(\/|$)/;
 
 export function RootNavigator() {
   const colors = useColorTokens();
@@ -35,7 +38,9 @@ export function RootNavigator() {
         <Stack
           screenOptions={{ headerShown: false }}
           screenLayout={({ route, children }) => (
-            <AccountGate isPublic={PUBLIC_ROUTE_PATTERN.test(route.name)}>{children}</AccountGate>
+            <AccountGate isPublic={PUBLIC_ROUTE_PATTERN.test(route.name)}>
+              {BREEDER_ROUTE_PATTERN.test(route.name) ? <BreederGate>{children}</BreederGate> : children}
+            </AccountGate>
           )}
         />
         <BackgroundTasks />
