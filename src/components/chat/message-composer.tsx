@@ -2,14 +2,11 @@ import { View } from "react-native";
 
 import { PhotoPickerNotice } from "@/components/media/photo-picker-notice";
 import { PhotoSourceSheet } from "@/components/media/photo-source-sheet";
-import { AppTextInput } from "@/components/ui/app-text-input";
+import { ComposerInput } from "@/components/ui/composer-input";
 import { IconButton } from "@/components/ui/icon-button";
 import { HStack } from "@/components/ui/stack";
-import { MAX_MESSAGE_LENGTH } from "@/constants/input-limits";
-import { MIN_TOUCH_SIZE, spacingScale } from "@/constants/layout";
 import { useMessageDraft } from "@/hooks/chat/use-message-draft";
 import { usePhotoPicker } from "@/hooks/media/use-photo-picker";
-import { createStylesHook } from "@/hooks/use-color-tokens";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 import type { MessageContent } from "@/utils/chat/thread-messages";
@@ -23,7 +20,6 @@ interface MessageComposerProps {
 }
 
 export function MessageComposer({ peerId, onSend }: MessageComposerProps) {
-  const styles = useStyles();
   const [text, changeText] = useMessageDraft(peerId);
   const sourceSheet = useDisclosure();
   const picker = usePhotoPicker(MAX_PICKED_PHOTOS, (photos) => onSend(photos.map((photo) => ({ text: "", photo }))));
@@ -45,15 +41,7 @@ export function MessageComposer({ peerId, onSend }: MessageComposerProps) {
             isDisabled={picker.isPicking}
             onPress={sourceSheet.onOpen}
           />
-          <AppTextInput
-            aria-label={t("chat.composer.label")}
-            placeholder={t("chat.composer.label")}
-            multiline
-            maxLength={MAX_MESSAGE_LENGTH}
-            value={text}
-            onChangeText={changeText}
-            style={styles.input}
-          />
+          <ComposerInput label={t("chat.composer.label")} value={text} onChangeText={changeText} />
           <IconButton
             icon="arrow-up"
             variant="primary"
@@ -67,15 +55,3 @@ export function MessageComposer({ peerId, onSend }: MessageComposerProps) {
     </>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: spacingScale.lg,
-    paddingVertical: spacingScale.md,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: colors.muted,
-  },
-}));

@@ -1,14 +1,14 @@
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { AppTextInput, type AppTextInputProps } from "@/components/ui/app-text-input";
+import type { AppTextInputProps } from "@/components/ui/app-text-input";
+import { ComposerInput } from "@/components/ui/composer-input";
 import { FooterBar } from "@/components/ui/footer-bar";
 import { IconButton } from "@/components/ui/icon-button";
 import { Notice } from "@/components/ui/notice";
 import { HStack } from "@/components/ui/stack";
-import { MAX_MESSAGE_LENGTH } from "@/constants/input-limits";
-import { MIN_TOUCH_SIZE, spacingScale } from "@/constants/layout";
+import { MIN_TOUCH_SIZE } from "@/constants/layout";
 import { useCommentForm } from "@/hooks/posts/use-comment-form";
-import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
+import { useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 
 interface CommentComposerProps {
@@ -18,23 +18,13 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ postId, inputRef, onSent }: CommentComposerProps) {
-  const styles = useStyles();
   const colors = useColorTokens();
   const { body, changeBody, submitForm, isSaving, errorText } = useCommentForm(postId, onSent);
   return (
     <FooterBar>
       {errorText !== null && <Notice tone="destructive" text={errorText} />}
       <HStack gap="sm" align="flex-end">
-        <AppTextInput
-          multiline
-          ref={inputRef}
-          aria-label={t("posts.comment.placeholder")}
-          placeholder={t("posts.comment.placeholder")}
-          maxLength={MAX_MESSAGE_LENGTH}
-          value={body}
-          onChangeText={changeBody}
-          style={[styles.input, body === "" && styles.emptyInput]}
-        />
+        <ComposerInput ref={inputRef} label={t("posts.comment.placeholder")} value={body} onChangeText={changeBody} />
         {isSaving ? (
           <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} style={styles.spinner} />
         ) : (
@@ -51,17 +41,6 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
-  input: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    maxHeight: 132,
-    paddingHorizontal: spacingScale.lg,
-    paddingVertical: spacingScale.md,
-    borderRadius: MIN_TOUCH_SIZE / 2,
-    backgroundColor: colors.muted,
-  },
-  // iOS keeps the grown height of a multiline input whose value is cleared.
-  emptyInput: { height: MIN_TOUCH_SIZE },
+const styles = StyleSheet.create({
   spinner: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-}));
+});

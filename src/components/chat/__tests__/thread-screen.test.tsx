@@ -140,3 +140,11 @@ it("requests the notification permission with the first message", async () => {
 
   expect(services.push.permission).toBe("granted");
 });
+
+it("shrinks the composer to one line after a long message", async () => {
+  await renderThread();
+
+  await submitMessage("One\nTwo\nThree");
+
+  expect(screen.getByLabelText("Message")).toHaveStyle({ height: 44 });
+});
