@@ -21,7 +21,7 @@ export function createFakeServices(sendRequest: (request: Request) => Promise<Re
       listFilePaths: jest.fn((): string[] => []),
       uploadFile: ({ request }) => sendRequest(request),
     },
-    sharing: { shareLink: jest.fn(), shareViewImage: jest.fn(), shareFile: jest.fn() },
+    sharing: { shareLink: jest.fn().mockResolvedValue(undefined), shareViewImage: jest.fn(), shareFile: jest.fn() },
     billing: createFakeBilling(),
     push: createFakePush(),
     confirmAction: jest.fn().mockResolvedValue(true),

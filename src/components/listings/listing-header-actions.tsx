@@ -9,6 +9,7 @@ import { useModerationActions } from "@/hooks/moderation/use-moderation-actions"
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
+import { showErrorToast } from "@/state/toast";
 import { formatMorphTitle } from "@/utils/animal-text";
 
 interface ListingHeaderActionsProps {
@@ -40,7 +41,7 @@ export function ListingHeaderActions({ listing, shareUrl, isOwner }: ListingHead
         <IconButton
           icon="share-outline"
           label={t("listings.detail.share")}
-          onPress={() => void sharing.shareLink(link)}
+          onPress={() => void sharing.shareLink(link).catch(showErrorToast)}
         />
       )}
       <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={menu.onOpen} />

@@ -63,6 +63,15 @@ it("shares the listing's link", async () => {
   });
 });
 
+it("reports a share sheet that failed to open", async () => {
+  const { services } = await renderListing();
+  services.sharing.shareLink.mockRejectedValue(new Error("no activity"));
+
+  await fireEvent.press(screen.getByRole("button", { name: "Share listing" }));
+
+  expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
+});
+
 it("opens the chat with a reference to the listing", async () => {
   const { view } = await renderListing();
 

@@ -89,3 +89,12 @@ it('requires details for the reason "Something else"', async () => {
 
   expect(await screen.findByText("Tell us what is wrong.")).toBeOnTheScreen();
 });
+
+it("explains that the author to block has deleted their account", async () => {
+  await renderLounge({ "PUT /blocked-users/*": () => createErrorResponse(404, "user_not_found") });
+
+  await pressButton(/Options for the post/);
+  await chooseSheetAction("Block Ember Scale");
+
+  expect(await screen.findByText("This member has left Lamella.")).toBeOnTheScreen();
+});
