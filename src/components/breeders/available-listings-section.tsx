@@ -2,14 +2,16 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import type { Magazine } from "@/api/schema";
-import { EmptySectionCard, SectionError } from "@/components/breeders/section-placeholders";
 import { ListingCard } from "@/components/listings/listing-card";
 import { ListingGridSkeleton } from "@/components/listings/listing-grid-skeleton";
 import { ContentSection } from "@/components/ui/content-section";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { TextButton } from "@/components/ui/text-button";
 import { TileGrid } from "@/components/ui/tile-grid";
 import { useBreederListings } from "@/hooks/breeders/use-breeder-listings";
 import { t } from "@/i18n";
+
+import { EmptySectionCard } from "./empty-section-card";
 
 const MAX_CARD_COUNT = 4;
 
@@ -31,7 +33,7 @@ export function AvailableListingsSection({ magazine, isOwner }: { magazine: Maga
         </TileGrid>
       );
     }
-    if (error) return <SectionError error={error} onRetry={refetch} />;
+    if (error) return <RetryNotice error={error} onRetry={refetch} />;
     return <ListingGridSkeleton cardCount={Math.min(availableCount, MAX_CARD_COUNT)} />;
   }
 

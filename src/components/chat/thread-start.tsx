@@ -1,10 +1,10 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { getErrorText } from "@/api/error-text";
 import type { ChatMessage, UserSummary } from "@/api/schema";
 import { PeerAvatar } from "@/components/chat/peer-avatar";
 import { AppText } from "@/components/ui/app-text";
 import { Notice } from "@/components/ui/notice";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { VStack } from "@/components/ui/stack";
 import { spacingScale } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
@@ -21,9 +21,7 @@ interface ThreadStartProps {
 export function ThreadStart({ peer, query, isEmpty }: ThreadStartProps) {
   const colors = useColorTokens();
   if (query.isFetchNextPageError && !query.isFetching)
-    return (
-      <Notice text={getErrorText(query.error)} action={{ label: t("common.retry"), onPress: query.fetchNextPage }} />
-    );
+    return <RetryNotice error={query.error} onRetry={query.fetchNextPage} />;
   if (query.hasNextPage)
     return <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} style={styles.padded} />;
   if (!peer) return null;

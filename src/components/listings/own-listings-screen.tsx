@@ -12,7 +12,7 @@ import { PagedList } from "@/components/ui/paged-list";
 import { StackScreen } from "@/components/ui/screen";
 import { useListingStatusChange } from "@/hooks/listings/use-listing-status-change";
 import { useOwnListings } from "@/hooks/listings/use-own-listings";
-import { useDisclosure } from "@/hooks/use-disclosure";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 
 function openNewListing(): void {
@@ -21,16 +21,10 @@ function openNewListing(): void {
 
 export function OwnListingsScreen() {
   const [status, setStatus] = useState<ListingStatus>();
-  const [menuListing, setMenuListing] = useState<ListingSummary>();
-  const menu = useDisclosure();
+  const menu = useItemDisclosure<ListingSummary>();
   const query = useOwnListings({ status });
   const { changeStatus } = useListingStatusChange();
   const hasNoListings = status === undefined && query.data?.length === 0;
-
-  function openMenu(listing: ListingSummary): void {
-    setMenuListing(listing);
-    menu.onOpen();
-  }
 
   return (
     <StackScreen
@@ -41,14 +35,14 @@ export function OwnListingsScreen() {
         layout="cards"
         query={query}
         header={!hasNoListings && <OwnListingsHeader status={status} onStatusChange={setStatus} />}
-        renderItem={(listing) => <OwnListingRow listing={listing} onOpenMenu={() => openMenu(listing)} />}
+        renderItem={(listing) => <OwnListingRow listing={listing} onOpenMenu={() => menu.openItem(listing)} />}
         empty={<NoListingsMessage status={status} onShowAll={() => setStatus(undefined)} />}
       />
-      {menuListing && (
+      {menu.item && (
         <ActionSheet
-          {...menu}
-          title={menuListing.name}
-          actions={[buildEditAction(menuListing), ...buildStatusActions(menuListing, changeStatus)]}
+          {...menu.sheetState}
+          title={menu.item.name}
+          actions={[buildEditAction(menu.item), ...buildStatusActions(menu.item, changeStatus)]}
         />
       )}
     </StackScreen>

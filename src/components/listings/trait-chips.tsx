@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
@@ -11,7 +10,7 @@ import { Sheet } from "@/components/ui/sheet";
 import { HStack, VStack } from "@/components/ui/stack";
 import { spacingScale } from "@/constants/layout";
 import { useSpecies } from "@/hooks/catalog/use-catalog";
-import { useDisclosure } from "@/hooks/use-disclosure";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 import { explainMorph } from "@/utils/listings/trait-explanation";
 import { parseMorph } from "@/utils/morph-notation";
@@ -24,14 +23,9 @@ const TOPICS = [
 /** One chip for each morph. A tap explains the trait. */
 export function TraitChips({ speciesId, morphs }: { speciesId: string; morphs: readonly string[] }) {
   const species = useSpecies(speciesId);
-  const sheet = useDisclosure();
-  const [selectedMorph, setSelectedMorph] = useState("");
+  const sheet = useItemDisclosure<string>();
+  const selectedMorph = sheet.item ?? "";
   const { kind, name, percent } = explainMorph(selectedMorph, species);
-
-  function openExplanation(morph: string): void {
-    setSelectedMorph(morph);
-    sheet.onOpen();
-  }
 
   return (
     <View style={styles.chips}>
@@ -43,11 +37,15 @@ export function TraitChips({ speciesId, morphs }: { speciesId: string; morphs: r
             accessibilityLabel={t("listings.trait.explain", { morph })}
             variant={parseMorph(morph).isHet ? "outlined" : "tinted"}
             trailingIcon="information-circle-outline"
-            onPress={() => openExplanation(morph)}
+            onPress={() => sheet.openItem(morph)}
           />
         ))}
       </ChipGroup>
-      <Sheet {...sheet} title={selectedMorph} accessory={<Badge label={t(`listings.trait.${kind}.label`)} />}>
+      <Sheet
+        {...sheet.sheetState}
+        title={selectedMorph}
+        accessory={<Badge label={t(`listings.trait.${kind}.label`)} />}
+      >
         <RowGroup>
           {TOPICS.map(({ topic, icon }) => (
             <HStack key={topic} accessible gap="md" align="flex-start" style={styles.topic}>

@@ -8,10 +8,10 @@ import { IconButton } from "@/components/ui/icon-button";
 import { HStack, VStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
 import { MIN_TOUCH_SIZE, spacingScale } from "@/constants/layout";
-import type { LoungeItem } from "@/hooks/posts/use-lounge-menu";
 import { t } from "@/i18n";
 import { formatTimeAgo } from "@/utils/date-text";
 import { joinWithCommas } from "@/utils/join-text";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 export const AUTHOR_AVATAR_SIZE = 40;
 

@@ -4,7 +4,7 @@ import type { PostComment } from "@/api/schema";
 import { AUTHOR_AVATAR_SIZE, AuthorRow } from "@/components/posts/author-row";
 import { AppText } from "@/components/ui/app-text";
 import { spacingScale } from "@/constants/layout";
-import type { LoungeItem } from "@/hooks/posts/use-lounge-menu";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 interface CommentRowProps {
   comment: PostComment;

@@ -5,8 +5,8 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useBlockAction } from "@/hooks/blocks/use-block-action";
 import { useModerationActions } from "@/hooks/moderation/use-moderation-actions";
 import { useDeleteLoungeItem } from "@/hooks/posts/use-delete-lounge-item";
-import type { LoungeItem } from "@/hooks/posts/use-lounge-menu";
 import { t } from "@/i18n";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 interface LoungeMenuProps extends SheetState {
   item: LoungeItem;

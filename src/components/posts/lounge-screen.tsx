@@ -11,9 +11,10 @@ import { IconButton } from "@/components/ui/icon-button";
 import { PagedList } from "@/components/ui/paged-list";
 import { TabScreen } from "@/components/ui/screen";
 import { useAccount } from "@/hooks/accounts/use-account";
-import { useLoungeMenu } from "@/hooks/posts/use-lounge-menu";
 import { useLoungeFeed } from "@/hooks/posts/use-lounge-queries";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 function openComposer(): void {
   router.push("/posts/new");
@@ -22,7 +23,7 @@ function openComposer(): void {
 export function LoungeScreen() {
   const account = useAccount();
   const feedQuery = useLoungeFeed();
-  const menu = useLoungeMenu();
+  const menu = useItemDisclosure<LoungeItem>();
   const listRef = useRef<FlashListRef<LoungePost>>(null);
 
   const newestPost = feedQuery.data?.[0];
@@ -43,7 +44,7 @@ export function LoungeScreen() {
         layout="cards"
         query={feedQuery}
         getItemType={(post) => post.photos.length}
-        renderItem={(post) => <PostCard post={post} onOpenMenu={menu.openMenu} />}
+        renderItem={(post) => <PostCard post={post} onOpenMenu={menu.openItem} />}
         skeleton={<PostsSkeleton postCount={2} />}
         empty={
           <EmptyMessage
@@ -54,7 +55,7 @@ export function LoungeScreen() {
           />
         }
       />
-      {menu.item && <LoungeMenu item={menu.item} {...menu.disclosure} />}
+      {menu.item && <LoungeMenu item={menu.item} {...menu.sheetState} />}
     </TabScreen>
   );
 }

@@ -9,7 +9,7 @@ import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import { Touchable } from "@/components/ui/touchable";
 import { spacingScale } from "@/constants/layout";
-import type { LoungeItem } from "@/hooks/posts/use-lounge-menu";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 const MAX_FEED_LINE_COUNT = 7;
 

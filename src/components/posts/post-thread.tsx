@@ -2,7 +2,6 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState, type ComponentRef } from "react";
 import type { TextInput } from "react-native";
 
-import { getErrorText } from "@/api/error-text";
 import type { LoungePost, PostComment } from "@/api/schema";
 import { CommentComposer } from "@/components/posts/comment-composer";
 import { CommentRow } from "@/components/posts/comment-row";
@@ -12,17 +11,19 @@ import { Button } from "@/components/ui/button";
 import { SectionHeading } from "@/components/ui/content-section";
 import { Notice } from "@/components/ui/notice";
 import { RecyclingList } from "@/components/ui/recycling-list";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { RowsSkeleton } from "@/components/ui/skeleton";
 import { VStack } from "@/components/ui/stack";
-import { useLoungeMenu } from "@/hooks/posts/use-lounge-menu";
 import { useCommentsQuery } from "@/hooks/posts/use-lounge-queries";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import type { PagedQuery } from "@/hooks/use-paged-query";
 import { t } from "@/i18n";
 import { navigateBack } from "@/utils/navigation";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 export function PostThread({ post, onRefreshPost }: { post: LoungePost; onRefreshPost: () => Promise<unknown> }) {
   const commentsQuery = useCommentsQuery(post.id);
-  const menu = useLoungeMenu();
+  const menu = useItemDisclosure<LoungeItem>();
   const listRef = useRef<FlashListRef<PostComment>>(null);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [sentCommentId, setSentCommentId] = useState<string | null>(null);
@@ -35,7 +36,7 @@ export function PostThread({ post, onRefreshPost }: { post: LoungePost; onRefres
 
   const header = (
     <VStack gap="lg">
-      <PostCard isExpanded post={post} onOpenMenu={menu.openMenu} onPressComments={() => inputRef.current?.focus()} />
+      <PostCard isExpanded post={post} onOpenMenu={menu.openItem} onPressComments={() => inputRef.current?.focus()} />
       <SectionHeading isProminent title={t("posts.comment.heading")} />
       <CommentsStatus query={commentsQuery} />
     </VStack>
@@ -47,11 +48,11 @@ export function PostThread({ post, onRefreshPost }: { post: LoungePost; onRefres
         header={header}
         items={comments}
         getKey={(comment) => comment.id}
-        renderItem={(comment) => <CommentRow comment={comment} postId={post.id} onOpenMenu={menu.openMenu} />}
+        renderItem={(comment) => <CommentRow comment={comment} postId={post.id} onOpenMenu={menu.openItem} />}
         onRefresh={() => Promise.all([onRefreshPost(), commentsQuery.refetch()])}
       />
       <CommentComposer postId={post.id} inputRef={inputRef} onSent={setSentCommentId} />
-      {menu.item && <LoungeMenu item={menu.item} onPostDeleted={navigateBack} {...menu.disclosure} />}
+      {menu.item && <LoungeMenu item={menu.item} onPostDeleted={navigateBack} {...menu.sheetState} />}
     </>
   );
 }
@@ -59,7 +60,7 @@ export function PostThread({ post, onRefreshPost }: { post: LoungePost; onRefres
 function CommentsStatus({ query }: { query: PagedQuery<PostComment> }) {
   if (query.error) {
     const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-    return <Notice text={getErrorText(query.error)} action={{ label: t("common.retry"), onPress: retry }} />;
+    return <RetryNotice error={query.error} onRetry={retry} />;
   }
   if (!query.data) return <RowsSkeleton rowCount={2} />;
   if (query.hasNextPage) {

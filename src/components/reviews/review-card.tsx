@@ -26,7 +26,7 @@ export function ReviewCard({ review, onOpenMenu }: ReviewCardProps) {
   const account = useOptionalAccount();
   const currentDate = useCurrentDate();
   const { author, stars, text } = review;
-  const name = author?.name ?? t("reviews.formerMember");
+  const name = author?.name ?? t("common.formerMember");
   const details = [
     formatRelativeDay(formatIsoDate(new Date(review.createdAt)), currentDate),
     review.editedAt !== null && t("reviews.edited"),

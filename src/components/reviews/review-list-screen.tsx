@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { Magazine } from "@/api/schema";
+import type { Magazine, ReviewEntry } from "@/api/schema";
 import { MagazineLoader } from "@/components/breeders/magazine-loader";
 import { RatingSummary } from "@/components/reviews/rating-summary";
 import { ReviewCard, ReviewCardsSkeleton } from "@/components/reviews/review-card";
@@ -14,8 +14,8 @@ import { PagedList } from "@/components/ui/paged-list";
 import { StackScreen } from "@/components/ui/screen";
 import { useRefreshMagazine } from "@/hooks/breeders/use-magazine";
 import { useMagazineViewer } from "@/hooks/breeders/use-magazine-viewer";
-import { useReviewSelection } from "@/hooks/reviews/use-review-selection";
 import { useReviews } from "@/hooks/reviews/use-reviews";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 
 export function ReviewListScreen({ slug }: { slug: string }) {
@@ -30,7 +30,7 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
   const selectedStars = chosenStars && starCounts[chosenStars - 1] ? chosenStars : undefined;
   const reviewsQuery = useReviews(slug, selectedStars);
   const refreshMagazine = useRefreshMagazine(slug);
-  const selection = useReviewSelection();
+  const menu = useItemDisclosure<ReviewEntry>();
 
   const header = (
     <ContentSection title={name}>
@@ -46,7 +46,7 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
         query={reviewsQuery}
         onRefresh={refreshMagazine}
         header={header}
-        renderItem={(review) => <ReviewCard review={review} onOpenMenu={selection.openMenu} />}
+        renderItem={(review) => <ReviewCard review={review} onOpenMenu={menu.openItem} />}
         skeleton={<ReviewCardsSkeleton />}
         empty={<EmptyMessage icon="star-outline" title={t("reviews.none")} message={emptyMessage} />}
       />
@@ -55,7 +55,7 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
           <Button {...reviewAction} />
         </FooterBar>
       )}
-      <ReviewMenu magazine={magazine} selection={selection} />
+      {menu.item && <ReviewMenu magazine={magazine} review={menu.item} {...menu.sheetState} />}
     </StackScreen>
   );
 }

@@ -1,26 +1,21 @@
-import type { Magazine } from "@/api/schema";
+import type { Magazine, ReviewEntry } from "@/api/schema";
 import { ReportSheet } from "@/components/moderation/report-sheet";
 import { ActionSheet, type SheetAction } from "@/components/ui/action-sheet";
+import type { SheetState } from "@/components/ui/sheet";
 import { useMagazineViewer } from "@/hooks/breeders/use-magazine-viewer";
 import { useModerationActions } from "@/hooks/moderation/use-moderation-actions";
 import { useDeleteReview } from "@/hooks/reviews/use-delete-review";
-import type { ReviewSelection } from "@/hooks/reviews/use-review-selection";
 import { t } from "@/i18n";
 
-interface ReviewMenuProps {
+interface ReviewMenuProps extends SheetState {
   magazine: Magazine;
-  selection: ReviewSelection;
+  review: ReviewEntry;
 }
 
-export function ReviewMenu({ magazine, selection: { review, menu } }: ReviewMenuProps) {
+export function ReviewMenu({ magazine, review: { id, author }, ...sheetState }: ReviewMenuProps) {
   const { reviewAction } = useMagazineViewer(magazine);
   const { confirmAndDelete } = useDeleteReview(magazine);
-  const reviewId = review?.id ?? "";
-  const moderation = useModerationActions({
-    targetType: "review",
-    targetId: reviewId,
-    ownerId: review?.author?.id ?? "",
-  });
+  const moderation = useModerationActions({ targetType: "review", targetId: id, ownerId: author?.id ?? "" });
   const authorActions: SheetAction[] = [
     { ...reviewAction, icon: "create-outline" },
     { label: t("reviews.delete.action"), icon: "trash-outline", isDestructive: true, onPress: confirmAndDelete },
@@ -29,9 +24,9 @@ export function ReviewMenu({ magazine, selection: { review, menu } }: ReviewMenu
   return (
     <>
       <ActionSheet
-        {...menu}
-        title={t("reviews.menu", { name: review?.author?.name ?? t("reviews.formerMember") })}
-        actions={reviewId === magazine.ownReview?.id ? authorActions : moderation.actions}
+        {...sheetState}
+        title={t("reviews.menu", { name: author?.name ?? t("common.formerMember") })}
+        actions={id === magazine.ownReview?.id ? authorActions : moderation.actions}
       />
       <ReportSheet {...moderation.reportSheet} />
     </>

@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import type { Magazine } from "@/api/schema";
-import { EmptySectionCard, SectionError } from "@/components/breeders/section-placeholders";
+import type { Magazine, ReviewEntry } from "@/api/schema";
+import { EmptySectionCard } from "@/components/breeders/empty-section-card";
 import { RatingSummary } from "@/components/reviews/rating-summary";
 import { ReviewCard, ReviewCardsSkeleton } from "@/components/reviews/review-card";
 import { ReviewMenu } from "@/components/reviews/review-menu";
 import { ContentSection } from "@/components/ui/content-section";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { TextButton } from "@/components/ui/text-button";
-import { useReviewSelection } from "@/hooks/reviews/use-review-selection";
 import { useReviews } from "@/hooks/reviews/use-reviews";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 
 const MAX_CARD_COUNT = 3;
@@ -18,7 +19,7 @@ const MAX_CARD_COUNT = 3;
 export function ReviewsSection({ magazine, isOwner }: { magazine: Magazine; isOwner: boolean }) {
   const { slug, name, reviewCount } = magazine;
   const { data: reviews, error, refetch } = useReviews(slug);
-  const selection = useReviewSelection();
+  const menu = useItemDisclosure<ReviewEntry>();
 
   function renderReviews(): ReactNode {
     if (reviewCount === 0) {
@@ -28,9 +29,9 @@ export function ReviewsSection({ magazine, isOwner }: { magazine: Magazine; isOw
     if (reviews) {
       return reviews
         .slice(0, MAX_CARD_COUNT)
-        .map((review) => <ReviewCard key={review.id} review={review} onOpenMenu={selection.openMenu} />);
+        .map((review) => <ReviewCard key={review.id} review={review} onOpenMenu={menu.openItem} />);
     }
-    if (error) return <SectionError error={error} onRetry={refetch} />;
+    if (error) return <RetryNotice error={error} onRetry={refetch} />;
     return <ReviewCardsSkeleton cardCount={Math.min(reviewCount, MAX_CARD_COUNT)} />;
   }
 
@@ -45,7 +46,7 @@ export function ReviewsSection({ magazine, isOwner }: { magazine: Magazine; isOw
     <ContentSection isProminent title={t("reviews.title")} accessory={seeAllButton}>
       <RatingSummary magazine={magazine} />
       {renderReviews()}
-      <ReviewMenu magazine={magazine} selection={selection} />
+      {menu.item && <ReviewMenu magazine={magazine} review={menu.item} {...menu.sheetState} />}
     </ContentSection>
   );
 }

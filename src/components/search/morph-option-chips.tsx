@@ -1,9 +1,9 @@
 import { StyleSheet } from "react-native";
 
-import { getErrorText } from "@/api/error-text";
 import { Chip } from "@/components/ui/chip";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { Notice } from "@/components/ui/notice";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { spacingScale } from "@/constants/layout";
 import type { FilterForm } from "@/hooks/search/use-filter-form";
@@ -52,7 +52,7 @@ export function MorphOptionChips({ form, morphQuery }: { form: FilterForm; morph
           />
         )}
       </ChipGroup>
-      {error && <Notice text={getErrorText(error)} action={{ label: t("common.retry"), onPress: retryLoading }} />}
+      {error && <RetryNotice error={error} onRetry={retryLoading} />}
       {selectedNames.length === MAX_SELECTED_MORPH_COUNT && (
         <Notice tone="neutral" text={t("search.morph.limitReached", { count: MAX_SELECTED_MORPH_COUNT })} />
       )}

@@ -1,7 +1,7 @@
-import { getErrorText } from "@/api/error-text";
 import type { SavedSearchDetail } from "@/api/schema";
 import { ContentSection } from "@/components/ui/content-section";
 import { Notice } from "@/components/ui/notice";
+import { RetryNotice } from "@/components/ui/retry-notice";
 import { RowGroup } from "@/components/ui/row-group";
 import { RowsSkeleton } from "@/components/ui/skeleton";
 import { TextButton } from "@/components/ui/text-button";
@@ -26,7 +26,7 @@ export function SavedSearchToggles() {
 function ToggleList() {
   const { data: savedSearches, error, refetch } = useSavedSearches();
   if (!savedSearches && error) {
-    return <Notice text={getErrorText(error)} action={{ label: t("common.retry"), onPress: refetch }} />;
+    return <RetryNotice error={error} onRetry={refetch} />;
   }
   if (!savedSearches) return <RowsSkeleton rowCount={1} />;
   if (savedSearches.length === 0) return <Notice tone="neutral" icon="search" text={t("search.saved.emptyMessage")} />;

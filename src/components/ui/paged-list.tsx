@@ -1,8 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { getErrorText } from "@/api/error-text";
-import { Notice } from "@/components/ui/notice";
 import { QueryError } from "@/components/ui/query-error";
 import { RecyclingList, type RecyclingListProps } from "@/components/ui/recycling-list";
 import { RowsSkeleton } from "@/components/ui/skeleton";
@@ -10,6 +8,8 @@ import { spacingScale } from "@/constants/layout";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import type { PagedQuery } from "@/hooks/use-paged-query";
 import { t } from "@/i18n";
+
+import { RetryNotice } from "./retry-notice";
 
 export interface PagedListProps<Item> extends Omit<
   RecyclingListProps<Item>,
@@ -49,9 +49,7 @@ function NextPageStatus<Item>({ query }: { query: PagedQuery<Item> }) {
   if (query.isFetchingNextPage)
     return <ActivityIndicator aria-label={t("common.loading")} color={colors.brand} style={styles.spinner} />;
   if (!query.isFetchNextPageError) return null;
-  return (
-    <Notice text={getErrorText(query.error)} action={{ label: t("common.retry"), onPress: query.fetchNextPage }} />
-  );
+  return <RetryNotice error={query.error} onRetry={query.fetchNextPage} />;
 }
 
 const styles = StyleSheet.create({

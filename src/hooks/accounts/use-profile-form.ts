@@ -12,7 +12,7 @@ import { useResolvePhoto } from "@/hooks/media/use-photo-upload";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
 import { pickChangedFields } from "@/utils/changed-fields";
-import type { Area } from "@/utils/cities/area";
+import { getAccountArea, type Area } from "@/utils/cities/area";
 import { navigateBack } from "@/utils/navigation";
 
 const nameSchema = z
@@ -30,9 +30,9 @@ const profileSchema = z.object({
 
 export type ProfileValues = z.output<typeof profileSchema>;
 
-function getProfileValues({ avatar, displayName, isBreeder, shopName, city, lat, lng }: Account): ProfileValues {
-  const area = lat === null || lng === null ? null : { city, lat, lng };
-  return { avatar, displayName, isBreeder, shopName: shopName ?? "", area };
+function getProfileValues(account: Account): ProfileValues {
+  const { avatar, displayName, isBreeder, shopName } = account;
+  return { avatar, displayName, isBreeder, shopName: shopName ?? "", area: getAccountArea(account) };
 }
 
 function useProfileFormOptions(): SubmitFormOptions<ProfileValues, ProfileValues, Account> {

@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useState } from "react";
+
+import { useAndroidBackButton } from "@/hooks/use-android-back-button";
 
 export type SignInStep = "password" | "signUp" | "code" | "resetRequest" | "resetCode";
 
@@ -15,14 +16,7 @@ export function useSignInFlow(): SignInFlow {
   const [step, setStep] = useState<SignInStep>("password");
   const [email, setEmail] = useState("");
 
-  useEffect(() => {
-    if (Platform.OS !== "android" || step === "password") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setStep("password");
-      return true;
-    });
-    return () => subscription.remove();
-  }, [step]);
+  useAndroidBackButton(step !== "password", () => setStep("password"));
 
   function openStep(nextStep: SignInStep, typedEmail: string): void {
     setStep(nextStep);

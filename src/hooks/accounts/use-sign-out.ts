@@ -27,16 +27,16 @@ function buildConfirmation(unsyncedEditCount: number): Confirmation {
   };
 }
 
-/** Returns the function that removes the user's token, records, drafts, photos and reminders from the device. */
+/** Returns the function that removes the user's token, records, drafts and photos from the device. */
 export function useClearDevice(): () => void {
-  const { tokenStore, files, push } = useServices();
+  const { tokenStore, files } = useServices();
   const userId = useAccount().id;
   return () => {
     if (router.canDismiss()) router.dismissAll();
     endAuthSession(tokenStore);
     deleteUserState(userId);
     deleteUnreferencedPhotos(files, userId);
-    void Promise.allSettled([push.cancelScheduled(), push.dismissShown(), Image.clearDiskCache()]);
+    void Promise.allSettled([Image.clearDiskCache()]);
   };
 }
 

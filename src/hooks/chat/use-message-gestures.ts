@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import type { PhotoDraft } from "@/api/upload-photo";
 import type { ChatThreadState } from "@/hooks/chat/use-chat-thread";
-import { useDisclosure, type Disclosure } from "@/hooks/use-disclosure";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { useServices } from "@/hooks/use-services";
 import type { ThreadMessage } from "@/utils/chat/thread-messages";
 
@@ -16,21 +16,19 @@ interface MessageGestures {
   pressMessage: (message: ThreadMessage) => void;
   openMenu: (message: ThreadMessage) => void;
   /** It keeps its message after closing, because the report sheet opens next. */
-  menu: (Disclosure & { message: ThreadMessage; onViewPhoto: () => void }) | null;
+  menu: { message: ThreadMessage; isOpen: boolean; onClose: () => void; onViewPhoto: () => void } | null;
   viewer: (Gallery & { onClose: () => void }) | null;
 }
 
 export function useMessageGestures({ messages, retryMessages }: ChatThreadState): MessageGestures {
   const { playHaptic } = useServices();
-  const menuDisclosure = useDisclosure();
-  const [selectedMessage, setSelectedMessage] = useState<ThreadMessage | null>(null);
+  const { item: selectedMessage, sheetState, openItem } = useItemDisclosure<ThreadMessage>();
   const [gallery, setGallery] = useState<Gallery | null>(null);
 
   function openMenu(message: ThreadMessage): void {
     Keyboard.dismiss();
     playHaptic("selection");
-    setSelectedMessage(message);
-    menuDisclosure.onOpen();
+    openItem(message);
   }
 
   function openViewer({ _id }: ThreadMessage): void {
@@ -52,7 +50,7 @@ export function useMessageGestures({ messages, retryMessages }: ChatThreadState)
     pressMessage,
     openMenu,
     menu: selectedMessage && {
-      ...menuDisclosure,
+      ...sheetState,
       message: selectedMessage,
       onViewPhoto: () => openViewer(selectedMessage),
     },

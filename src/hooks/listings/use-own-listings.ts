@@ -3,9 +3,7 @@ import { unwrapResponse } from "@/api/unwrap-response";
 import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
-import { deviceLocale } from "@/utils/locale";
-
-const FALLBACK_CURRENCY = "USD";
+import { deviceCurrency } from "@/utils/locale";
 
 export function useOwnListings(filter: { status?: ListingStatus; animalId?: string } = {}): PagedQuery<ListingSummary> {
   const api = useApi();
@@ -18,5 +16,5 @@ export function useOwnListings(filter: { status?: ListingStatus; animalId?: stri
 /** Returns the currency of the user's newest listing, else that of the device, and undefined while it is loading. */
 export function useDefaultCurrency(): string | undefined {
   const { data: listings, isFetched } = useOwnListings();
-  return isFetched ? (listings?.[0]?.currency ?? deviceLocale.currencyCode ?? FALLBACK_CURRENCY) : undefined;
+  return isFetched ? (listings?.[0]?.currency ?? deviceCurrency) : undefined;
 }

@@ -7,7 +7,7 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useDeviceArea, type DeviceArea } from "@/hooks/cities/use-device-area";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
-import type { Area } from "@/utils/cities/area";
+import { getAccountArea, type Area } from "@/utils/cities/area";
 
 interface SearchArea {
   area: Area | null;
@@ -17,8 +17,7 @@ interface SearchArea {
 
 /** Starts at the area of the profile, or at the device's position if the profile has none. It never edits the profile. */
 export function useSearchArea(): SearchArea {
-  const { city, lat, lng } = useAccount();
-  const [area, setArea] = useState<Area | null>(lat === null || lng === null ? null : { city, lat, lng });
+  const [area, setArea] = useState(getAccountArea(useAccount()));
   const deviceArea = useDeviceArea(setArea);
   const locateDevice = useEffectEvent(deviceArea.locateDevice);
   const hasArea = area !== null;

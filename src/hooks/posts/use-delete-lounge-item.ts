@@ -2,11 +2,11 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/api/unwrap-response";
 import { postKeys, removeCachedItem } from "@/hooks/posts/post-cache";
-import type { LoungeItem } from "@/hooks/posts/use-lounge-menu";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
 import { showErrorToast, showToast } from "@/state/toast";
+import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 /** Returns the function that deletes a post or comment after a confirmation. */
 export function useDeleteLoungeItem(onPostDeleted?: () => void): (item: LoungeItem) => Promise<void> {

@@ -3,9 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { queryKeyRoots } from "@/api/query-keys";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useApi } from "@/hooks/use-api";
-import { deviceLocale } from "@/utils/locale";
-
-const VIEWER_CURRENCY = deviceLocale.currencyCode ?? "USD";
+import { deviceCurrency } from "@/utils/locale";
 
 /** Returns the currencies of the listings. The default is the viewer's if a listing has it, else the commonest. */
 export function useListingCurrencies(): { currencies: string[]; defaultCurrency: string } {
@@ -15,6 +13,6 @@ export function useListingCurrencies(): { currencies: string[]; defaultCurrency:
     queryFn: () => unwrapResponse(api.GET("/listings/currencies")),
   });
   const currencies = currenciesQuery.data?.currencies ?? [];
-  const [commonestCurrency = VIEWER_CURRENCY] = currencies;
-  return { currencies, defaultCurrency: currencies.includes(VIEWER_CURRENCY) ? VIEWER_CURRENCY : commonestCurrency };
+  const [commonestCurrency = deviceCurrency] = currencies;
+  return { currencies, defaultCurrency: currencies.includes(deviceCurrency) ? deviceCurrency : commonestCurrency };
 }

@@ -5,7 +5,7 @@ import { formatRelativeDay } from "@/utils/date-text";
 import { deviceLocale } from "@/utils/locale";
 
 export function getPeerName(peer: UserSummary | null): string {
-  return peer?.name ?? t("chat.formerMember");
+  return peer?.name ?? t("common.formerMember");
 }
 
 export function formatMessageTime(time: Date): string {

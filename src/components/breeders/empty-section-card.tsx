@@ -1,11 +1,8 @@
-import { getErrorText } from "@/api/error-text";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconCircle } from "@/components/ui/icon-circle";
-import { Notice } from "@/components/ui/notice";
 import { HStack, VStack } from "@/components/ui/stack";
-import { t } from "@/i18n";
 
 interface EmptySectionCardProps {
   icon: IconName;
@@ -27,8 +24,4 @@ export function EmptySectionCard({ icon, title, message }: EmptySectionCardProps
       </HStack>
     </Card>
   );
-}
-
-export function SectionError({ error, onRetry }: { error: Error; onRetry: () => void }) {
-  return <Notice text={getErrorText(error)} action={{ label: t("common.retry"), onPress: onRetry }} />;
 }
