@@ -1,8 +1,12 @@
+import { useWindowDimensions } from "react-native";
+
 import { MAX_MESSAGE_LENGTH } from "@/constants/input-limits";
 import { MIN_TOUCH_SIZE, spacingScale } from "@/constants/layout";
 import { createStylesHook } from "@/hooks/use-color-tokens";
 
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
+
+const LINE_HEIGHT = 20;
 
 interface ComposerInputProps extends Pick<AppTextInputProps, "ref" | "value" | "onChangeText"> {
   label: string;
@@ -11,13 +15,16 @@ interface ComposerInputProps extends Pick<AppTextInputProps, "ref" | "value" | "
 /** The input of a message or a comment, which grows with its text. */
 export function ComposerInput({ label, ...inputProps }: ComposerInputProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // iOS keeps the grown height of a multiline input whose value is cleared.
+  const emptyStyle = { height: LINE_HEIGHT * fontScale + 2 * spacingScale.md };
   return (
     <AppTextInput
       multiline
       aria-label={label}
       placeholder={label}
       maxLength={MAX_MESSAGE_LENGTH}
-      style={[styles.input, inputProps.value === "" && styles.emptyInput]}
+      style={[styles.input, inputProps.value === "" && emptyStyle]}
       {...inputProps}
     />
   );
@@ -33,6 +40,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: MIN_TOUCH_SIZE / 2,
     backgroundColor: colors.muted,
   },
-  // iOS keeps the grown height of a multiline input whose value is cleared.
-  emptyInput: { height: MIN_TOUCH_SIZE },
 }));

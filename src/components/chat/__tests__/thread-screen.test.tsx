@@ -146,5 +146,6 @@ it("shrinks the composer to one line after a long message", async () => {
 
   await submitMessage("One\nTwo\nThree");
 
-  expect(screen.getByLabelText("Message")).toHaveStyle({ height: 44 });
+  // One line at Jest's fontScale of 2.
+  expect(screen.getByLabelText("Message")).toHaveStyle({ height: 64 });
 });
