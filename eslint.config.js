@@ -12,12 +12,27 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   except: ["./schema.d.ts"],
 }));
 
+/** Selects a JSX parent that cannot render text. A phone throws on text in one, while the browser shows it. */
+const NON_TEXT_PARENT = ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/])";
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "server", "src/api/schema.d.ts", "**/expo-env.d.ts", "test-results"]),
   expoConfig,
   {
     rules: {
       "no-nested-ternary": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          // JSX drops whitespace only if it has a line break.
+          selector: `${NON_TEXT_PARENT} > JSXText[value=/\\S|^ +$/]`,
+          message: "Text must be inside a text component.",
+        },
+        {
+          selector: `${NON_TEXT_PARENT} > JSXExpressionContainer > :matches(Literal, TemplateLiteral, [callee.name="t"])`,
+          message: "A string must be inside a text component.",
+        },
+      ],
       "import/order": [
         "error",
         {

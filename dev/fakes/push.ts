@@ -1,4 +1,5 @@
 import type { Push, PushEvent, PushPermission } from "@/services/push";
+import type { RoutePath } from "@/utils/navigation";
 import type { NotificationContent } from "@/utils/notifications/notification-content";
 
 export interface FakePush extends Push {
@@ -8,7 +9,7 @@ export interface FakePush extends Push {
   shownPushes: NotificationContent[];
   /** `date` is an ISO timestamp. */
   scheduledPushes: (NotificationContent & { eggId: string; date: string })[];
-  tapPush: (path: string, entryId?: string) => void;
+  tapPush: (path: RoutePath, entryId?: string) => void;
 }
 
 export function createFakePush(): FakePush {

@@ -1,9 +1,10 @@
+import type { RoutePath } from "@/utils/navigation";
 import type { NotificationContent } from "@/utils/notifications/notification-content";
 
 export type PushPermission = "granted" | "undetermined" | "denied";
 
 export interface PushEvent {
-  path: string;
+  path: RoutePath;
   /** The inbox entry of the notification. A reminder that the device scheduled has none. */
   entryId?: string;
   isTapped: boolean;

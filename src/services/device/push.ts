@@ -4,12 +4,16 @@ import { z } from "zod";
 
 import { t } from "@/i18n";
 import type { Push, PushPermission } from "@/services/push";
+import type { RoutePath } from "@/utils/navigation";
 import type { NotificationContent } from "@/utils/notifications/notification-content";
 
 const ACTIVITY_CHANNEL_ID = "activity";
 const EGG_CHANNEL_ID = "eggs";
 
-const notificationDataSchema = z.object({ path: z.string(), entryId: z.string().optional() });
+const notificationDataSchema = z.object({
+  path: z.custom<RoutePath>((path) => typeof path === "string"),
+  entryId: z.string().optional(),
+});
 
 /** Android shows neither a notification nor the permission prompt before a channel exists. */
 async function createChannels(): Promise<void> {

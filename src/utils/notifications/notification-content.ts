@@ -1,28 +1,30 @@
-import type { EggReminderDetails, InboxEntry } from "@/api/schema";
+import type { EggReminderDetails, InboxEntry, NotificationKind } from "@/api/schema";
 import { t } from "@/i18n";
 import { countDaysBetween, formatIsoDate } from "@/utils/calendar-date";
 import { formatDate } from "@/utils/date-text";
 import { joinWithDots } from "@/utils/join-text";
+import type { RoutePath } from "@/utils/navigation";
 
 /** What a push and an inbox row show. */
 export interface NotificationContent {
   title: string;
   body: string;
   /** The route that a tap opens. */
-  path: string;
+  path: RoutePath;
 }
 
 const EGG_TRAY_PATH = "/eggs";
 
-function getSubjectPath({ kind, actor, subjectId, parentId }: InboxEntry, ownSlug: string): string {
-  return {
+function getSubjectPath({ kind, actor, subjectId, parentId }: InboxEntry, ownSlug: string): RoutePath {
+  const pathsByKind: Record<NotificationKind, RoutePath> = {
     chat: `/chats/${actor?.id}`,
     review: `/b/${ownSlug}/reviews`,
     lounge_comment: `/posts/${parentId}`,
     egg_reminder: EGG_TRAY_PATH,
     daily_story: `/stories/${subjectId}`,
     saved_search: `/l/${subjectId}`,
-  }[kind];
+  };
+  return pathsByKind[kind];
 }
 
 function formatDueEggs(eggCount: number, remainingDays: number): string {
