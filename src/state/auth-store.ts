@@ -26,6 +26,10 @@ export const useAuthStore = create<AuthState>()(
   }),
 );
 
+export function isSignedIn(userId: string): boolean {
+  return useAuthStore.getState().account?.id === userId;
+}
+
 /** Signs the stored user in. The iOS keychain outlives an uninstall, so a token without an account is ignored. */
 export function restoreAuthSession(tokenStore: TokenStore): void {
   const token = tokenStore.getToken();

@@ -1,6 +1,6 @@
 import { ApiError, isNotFoundError, isTransientError } from "@/api/api-error";
 import type { RecordChanges } from "@/api/schema";
-import { useAuthStore } from "@/state/auth-store";
+import { isSignedIn } from "@/state/auth-store";
 import {
   getConfirmedRecordStore,
   mergeConfirmedRecords,
@@ -10,6 +10,8 @@ import { getRecordQueue, updateQueue } from "@/state/breeding/record-queue";
 import { findNextEntry, setDeliveryState, type DeliveryState, type QueueEntry } from "@/utils/breeding/mutation-queue";
 import type { DatedMutation } from "@/utils/breeding/record-types";
 
+import { prefetchThumbnails } from "./prefetch-thumbnails";
+
 interface ReplayHandlers {
   sendMutation: (mutation: DatedMutation) => Promise<unknown>;
   /** Called when a replay ends, with the mutations that the server accepted or rejected, if there are any. */
@@ -17,11 +19,6 @@ interface ReplayHandlers {
 }
 
 const activeReplaysByUserId = new Map<string, Promise<void>>();
-
-/** A response that arrives after a sign-out must not put that user's records back on the device. */
-function isSignedIn(userId: string): boolean {
-  return useAuthStore.getState().account?.id === userId;
-}
 
 function getNextEntry(userId: string): QueueEntry | undefined {
   return findNextEntry(getRecordQueue(userId).getState().entries);
@@ -76,10 +73,12 @@ export async function pullRecordChanges(
   const changes = await fetchChanges(sinceRevision);
   // A lower revision means that the server's database was restored from a backup.
   const restoredRecords = changes.revision < sinceRevision ? await fetchChanges(0) : null;
+  // A response that arrives after a sign-out must not put that user's records back on the device.
   if (!isSignedIn(userId)) return changes.revision;
 
   if (restoredRecords) replaceConfirmedRecords(userId, restoredRecords);
   else mergeConfirmedRecords(userId, changes);
   if (confirmedIds.size > 0) updateQueue(userId, (queued) => queued.filter((entry) => !confirmedIds.has(entry.id)));
+  void prefetchThumbnails(userId, changes.animals);
   return changes.revision;
 }

@@ -1,3 +1,5 @@
+import { Image } from "expo-image";
+
 import { ApiError } from "@/api/api-error";
 import { useAuthStore } from "@/state/auth-store";
 import { getConfirmedRecordStore } from "@/state/breeding/confirmed-records";
@@ -93,6 +95,18 @@ describe("replayQueue", () => {
 });
 
 describe("pullRecordChanges", () => {
+  it.each([
+    ["active", 1],
+    ["sold", 0],
+  ] as const)("for an animal that is %s, prefetches %d thumbnails", async (status, expectedCount) => {
+    const prefetch = jest.spyOn(Image, "prefetch").mockClear().mockResolvedValue(true);
+    const photos = [{ url: "/1.webp", thumbnailUrl: "/1-thumbnail.webp", thumbhash: "", width: 1, height: 1 }];
+
+    await pullRecordChanges(USER_ID, async () => buildRecordChanges({ animals: [buildAnimal({ status, photos })] }));
+
+    expect(prefetch).toHaveBeenCalledTimes(expectedCount);
+  });
+
   it("removes the entries that were sent before it", async () => {
     enqueueRenames("atlas");
     await replayWith();
