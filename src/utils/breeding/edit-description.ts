@@ -37,7 +37,9 @@ function findClutchSubject(records: BreedingRecords, id: string): EditSubject | 
 function findEggSubject(records: BreedingRecords, id: string): EditSubject | undefined {
   const egg = records.eggs.get(id);
   const clutch = egg && findClutchSubject(records, egg.clutchId);
-  return clutch && { ...clutch, editorPath: `/eggs/${id}` };
+  if (!clutch) return undefined;
+  // Only a hatchling has an editor. Any other egg is changed on its clutch.
+  return { ...clutch, editorPath: egg.status === "hatched" ? `/eggs/${id}` : `/clutches/${egg.clutchId}` };
 }
 
 /** Returns undefined if `records` lacks the record. */
