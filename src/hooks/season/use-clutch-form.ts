@@ -24,6 +24,8 @@ import {
 import type { LinkedClutch, LinkedPairing } from "@/utils/season/season-index";
 import type { TemperatureUnit } from "@/utils/units";
 
+import { useSelectedSeason } from "./use-selected-season";
+
 const DEFAULT_EGG_COUNT = 2;
 const DEFAULT_INCUBATION_DAYS = 60;
 
@@ -66,6 +68,7 @@ export function useClutchForm(target: ClutchFormTarget): ClutchForm {
   const temperatureUnit = usePreferencesStore((state) => state.temperatureUnit);
   const { pairingsById } = useSeasonIndex();
   const { insertClutch, updateClutch } = useRecordActions();
+  const { selectSeason } = useSelectedSeason();
   const requestPushPermission = useRequestPushPermission();
   const [initialValues] = useState(() => getInitialValues(target, currentDate, temperatureUnit));
 
@@ -86,6 +89,8 @@ export function useClutchForm(target: ClutchFormTarget): ClutchForm {
     }),
     defaultValues: initialValues,
     saveValues: async (values) => {
+      const pairing = pairingsById.get(values.pairingId);
+      if (pairing) selectSeason(pairing.season);
       if (!clutch) return addClutch(values);
       updateClutch(clutch.id, pickChangedFields(convertClutchFormValues(initialValues, temperatureUnit), values));
     },

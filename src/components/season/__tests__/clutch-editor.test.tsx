@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import type { RecordChanges } from "@/api/schema";
 import { EditClutchScreen, NewClutchScreen } from "@/components/season/clutch-editor-screens";
+import { SeasonSelector } from "@/components/season/season-selector";
 import { usePreferencesStore } from "@/state/preferences-store";
 import { buildAccount } from "@/test/factories/accounts";
 import {
@@ -47,6 +48,20 @@ it("asks for the notification permission when a clutch is added", async () => {
   await fireEvent.press(screen.getByRole("button", { name: "Add 2 eggs to the tray" }));
 
   await waitFor(() => expect(services.push.permission).toBe("granted"));
+});
+
+it("selects the season of a new clutch, so that the lists show it", async () => {
+  preloadPair({ pairings: [buildPairing(), buildPairing({ id: "pairing-2", season: 2025 })] });
+  await renderWithProviders(
+    <>
+      <SeasonSelector />
+      <NewClutchScreen pairingId="pairing-2" />
+    </>,
+  );
+
+  await fireEvent.press(screen.getByRole("button", { name: "Add 2 eggs to the tray" }));
+
+  expect(await screen.findByRole("button", { name: "Season 2025" })).toBeOnTheScreen();
 });
 
 it("does not resend a temperature that was only rounded for display in °F", async () => {
