@@ -1,12 +1,12 @@
 import { AppText } from "@/components/ui/app-text";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { HStack, VStack } from "@/components/ui/stack";
-import { useAccount } from "@/hooks/accounts/use-account";
+import { useQuota } from "@/hooks/membership/use-quota";
 import { t } from "@/i18n";
-import { getQuota, type QuotaKind } from "@/utils/membership/tier-limits";
+import type { QuotaKind } from "@/utils/membership/tier-limits";
 
 export function UsageMeter({ kind }: { kind: QuotaKind }) {
-  const { count, limit } = getQuota(useAccount(), kind);
+  const { count, limit } = useQuota(kind);
   const label = t(`membership.features.${kind}`);
   const isFull = limit !== null && count >= limit;
   return (

@@ -6,7 +6,7 @@ const MEMBERSHIP_REASONS = ["animals", "listings", "inbreeding", "export"] as co
 export type MembershipReason = (typeof MEMBERSHIP_REASONS)[number];
 export type QuotaKind = Extract<MembershipReason, "animals" | "listings">;
 
-interface Quota {
+export interface Quota {
   count: number;
   /** Null means unlimited. */
   limit: number | null;
