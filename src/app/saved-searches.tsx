@@ -1,5 +1,1 @@
-import { SavedSearchesScreen } from "@/components/search/saved-searches-screen";
-
-export default function SavedSearchesRoute() {
-  return <SavedSearchesScreen />;
-}
+export { SavedSearchesScreen as default } from "@/components/search/saved-searches-screen";

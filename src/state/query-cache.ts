@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient, type InfiniteData } from "@tanstack/react-query";
+import { QueryClient, type InfiniteData, type QueryKey } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
@@ -23,6 +23,10 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: "always" },
   },
 });
+
+export async function invalidateQueryKeys(...queryKeys: QueryKey[]): Promise<void> {
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;

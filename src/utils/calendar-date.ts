@@ -20,6 +20,10 @@ export function parseIsoDate(isoDate: IsoDate): Date {
   return parseISO(isoDate);
 }
 
+export function getCalendarYear(isoDate: IsoDate): number {
+  return parseIsoDate(isoDate).getFullYear();
+}
+
 export function addDaysToIsoDate(isoDate: IsoDate, dayCount: number): IsoDate {
   return formatIsoDate(addDays(parseIsoDate(isoDate), dayCount));
 }

@@ -1,8 +1,10 @@
 import { differenceInHours, differenceInMinutes } from "date-fns";
 
 import { t } from "@/i18n";
-import { countDaysBetween, formatIsoDate, parseIsoDate, type IsoDate } from "@/utils/calendar-date";
+import { countDaysBetween, formatIsoDate, type IsoDate } from "@/utils/calendar-date";
 import { deviceLocale } from "@/utils/locale";
+
+import { getCalendarYear } from "./calendar-date";
 
 function createDateFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
   // A format keeps the time zone of its creation. UTC keeps the day the same after the device changes zone.
@@ -29,7 +31,7 @@ export function formatRelativeDay(isoDate: IsoDate, currentDate: IsoDate): strin
   const elapsedDays = countDaysBetween(isoDate, currentDate);
   if (elapsedDays === 0) return t("common.time.today");
   if (elapsedDays === 1) return t("common.time.yesterday");
-  const isCurrentYear = parseIsoDate(isoDate).getFullYear() === parseIsoDate(currentDate).getFullYear();
+  const isCurrentYear = getCalendarYear(isoDate) === getCalendarYear(currentDate);
   return formatDate(isoDate, isCurrentYear ? "short" : "medium");
 }
 

@@ -1,5 +1,1 @@
-import { BreedingHubScreen } from "@/components/season/breeding-hub-screen";
-
-export default function BreedingRoute() {
-  return <BreedingHubScreen />;
-}
+export { BreedingHubScreen as default } from "@/components/season/breeding-hub-screen";

@@ -1,5 +1,1 @@
-import { DiscoverScreen } from "@/components/search/discover-screen";
-
-export default function DiscoverRoute() {
-  return <DiscoverScreen />;
-}
+export { DiscoverScreen as default } from "@/components/search/discover-screen";

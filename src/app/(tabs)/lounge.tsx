@@ -1,5 +1,1 @@
-import { LoungeScreen } from "@/components/posts/lounge-screen";
-
-export default function LoungeRoute() {
-  return <LoungeScreen />;
-}
+export { LoungeScreen as default } from "@/components/posts/lounge-screen";

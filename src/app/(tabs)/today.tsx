@@ -1,5 +1,1 @@
-import { TodayScreen } from "@/components/posts/today-screen";
-
-export default function TodayRoute() {
-  return <TodayScreen />;
-}
+export { TodayScreen as default } from "@/components/posts/today-screen";

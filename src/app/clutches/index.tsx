@@ -1,5 +1,1 @@
-import { ClutchListScreen } from "@/components/season/clutch-list-screen";
-
-export default function ClutchesRoute() {
-  return <ClutchListScreen />;
-}
+export { ClutchListScreen as default } from "@/components/season/clutch-list-screen";

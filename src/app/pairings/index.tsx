@@ -1,5 +1,1 @@
-import { PairingListScreen } from "@/components/season/pairing-list-screen";
-
-export default function PairingsRoute() {
-  return <PairingListScreen />;
-}
+export { PairingListScreen as default } from "@/components/season/pairing-list-screen";

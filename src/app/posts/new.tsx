@@ -1,5 +1,1 @@
-import { ComposePostScreen } from "@/components/posts/compose-post-screen";
-
-export default function ComposePostRoute() {
-  return <ComposePostScreen />;
-}
+export { ComposePostScreen as default } from "@/components/posts/compose-post-screen";

@@ -15,7 +15,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { HeroScreen } from "@/components/ui/hero-screen";
 import { VStack } from "@/components/ui/stack";
-import { useRefreshMagazine } from "@/hooks/breeders/use-magazine";
+import { refreshMagazine } from "@/hooks/breeders/use-magazine";
 import { useMagazineViewer } from "@/hooks/breeders/use-magazine-viewer";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
@@ -30,7 +30,6 @@ export function MagazineScreen({ slug }: { slug: string }) {
 
 function MagazinePage({ magazine }: { magazine: Magazine }) {
   const { isOwner, openChat, reviewAction } = useMagazineViewer(magazine);
-  const refreshMagazine = useRefreshMagazine(magazine.slug);
   const shareSheet = useDisclosure();
 
   return (
@@ -38,7 +37,7 @@ function MagazinePage({ magazine }: { magazine: Magazine }) {
       title={magazine.name}
       hero={<MagazineCover magazine={magazine} cover={magazine.cover} />}
       actions={!isOwner && <MagazineMenu magazine={magazine} onShare={shareSheet.onOpen} />}
-      onRefresh={refreshMagazine}
+      onRefresh={() => refreshMagazine(magazine.slug)}
     >
       <ButtonRow>
         {isOwner ? (

@@ -1,5 +1,5 @@
 import { PendingEditsNotice } from "@/components/breeding/pending-edits-notice";
-import { SEX_OPTIONS } from "@/components/breeding/sex-options";
+import { SEX_OPTIONS } from "@/components/catalog/sex-options";
 import { OverLimitBanner } from "@/components/membership/over-limit-banner";
 import { Chip } from "@/components/ui/chip";
 import { ChipScroller } from "@/components/ui/chip-group";

@@ -3,11 +3,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AnimalRow } from "@/components/breeding/animal-row";
 import { RecordsPlaceholder } from "@/components/breeding/records-placeholder";
-import { SelectionMark } from "@/components/breeding/selection-mark";
 import { Button } from "@/components/ui/button";
 import { EmptyMessage } from "@/components/ui/empty-message";
 import { RecyclingList } from "@/components/ui/recycling-list";
 import { SearchField } from "@/components/ui/search-field";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";

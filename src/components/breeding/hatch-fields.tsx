@@ -10,7 +10,7 @@ import type { AnimalForm } from "@/hooks/breeding/use-animal-form";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
 import { resolveSeason } from "@/utils/breeding/animal-schema";
-import { parseIsoDate } from "@/utils/calendar-date";
+import { getCalendarYear } from "@/utils/calendar-date";
 
 export function HatchFields({ control }: Pick<AnimalForm, "control">) {
   const currentDate = useCurrentDate();
@@ -24,7 +24,7 @@ export function HatchFields({ control }: Pick<AnimalForm, "control">) {
       label={t("breeding.fields.season")}
       value={resolveSeason({ season, hatchDate }, currentDate)}
       min={MIN_RECORD_YEAR}
-      max={parseIsoDate(currentDate).getFullYear() + 1}
+      max={getCalendarYear(currentDate) + 1}
       onChange={onChange}
     />
   );

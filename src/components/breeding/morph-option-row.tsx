@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
-import { SelectionMark } from "@/components/breeding/selection-mark";
 import { Chip } from "@/components/ui/chip";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { ListRow } from "@/components/ui/list-row";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { Touchable } from "@/components/ui/touchable";
 import { spacingScale } from "@/constants/layout";
 import type { MorphOption } from "@/utils/breeding/morph-options";

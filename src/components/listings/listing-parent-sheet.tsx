@@ -11,10 +11,10 @@ import { radiusScale } from "@/constants/layout";
 import { t } from "@/i18n";
 import { formatAncestorCaption, formatAncestorName } from "@/utils/listings/ancestor-text";
 
-export type ParentRole = "sire" | "dam";
+export type ParentRoleName = "sire" | "dam";
 
 interface ListingParentSheetProps extends SheetState {
-  parentRole: ParentRole;
+  parentRole: ParentRoleName;
   parent: ListingParent;
 }
 
@@ -37,7 +37,13 @@ export function ListingParentSheet({ parentRole, parent, isOpen, onClose }: List
   );
 }
 
-function GrandparentRow({ parentRole, grandparent }: { parentRole: ParentRole; grandparent: ListingAncestor | null }) {
+function GrandparentRow({
+  parentRole,
+  grandparent,
+}: {
+  parentRole: ParentRoleName;
+  grandparent: ListingAncestor | null;
+}) {
   return (
     <ListRow
       leading={<Thumbnail photo={grandparent?.photo} size={64} />}

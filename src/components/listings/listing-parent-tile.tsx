@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import type { ListingParent } from "@/api/schema";
-import { ListingParentSheet, type ParentRole } from "@/components/listings/listing-parent-sheet";
+import { ListingParentSheet, type ParentRoleName } from "@/components/listings/listing-parent-sheet";
 import { PhotoImage } from "@/components/media/photo-image";
 import { AppText } from "@/components/ui/app-text";
 import { Card } from "@/components/ui/card";
@@ -12,7 +12,13 @@ import { t } from "@/i18n";
 import { joinWithCommas } from "@/utils/join-text";
 import { formatAncestorCaption, formatAncestorName } from "@/utils/listings/ancestor-text";
 
-export function ListingParentTile({ parentRole, parent }: { parentRole: ParentRole; parent: ListingParent | null }) {
+export function ListingParentTile({
+  parentRole,
+  parent,
+}: {
+  parentRole: ParentRoleName;
+  parent: ListingParent | null;
+}) {
   const sheet = useDisclosure();
   const label = t(`listings.lineage.${parentRole}`);
   const name = formatAncestorName(parent);

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { HStack } from "@/components/ui/stack";
 import { TileGrid } from "@/components/ui/tile-grid";
 import { Touchable } from "@/components/ui/touchable";
@@ -50,11 +50,7 @@ function PlanOption({ plan, isSelected, onPress }: { plan: Plan; isSelected: boo
     >
       <HStack justify="space-between">
         <AppText variant="sectionTitle">{name}</AppText>
-        <Icon
-          name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-          size={22}
-          color={isSelected ? "brand" : "mutedForeground"}
-        />
+        <SelectionMark isSelected={isSelected} />
       </HStack>
       <HStack align="baseline" style={styles.price}>
         <AppText variant="numericLarge">{price}</AppText>

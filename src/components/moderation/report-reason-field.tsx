@@ -2,9 +2,10 @@ import { useController } from "react-hook-form";
 import { View } from "react-native";
 
 import type { ReportReason } from "@/api/schema";
-import { Icon, type IconName } from "@/components/ui/icon";
+import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { Touchable } from "@/components/ui/touchable";
 import { REPORT_REASONS, type ReportForm } from "@/hooks/moderation/use-report-form";
 import { t } from "@/i18n";
@@ -34,13 +35,7 @@ export function ReportReasonField({ control }: Pick<ReportForm["form"], "control
               icon={reasonIcons[reason]}
               title={t(`moderation.reasons.${reason}.title`)}
               subtitle={t(`moderation.reasons.${reason}.description`)}
-              trailing={
-                reason === field.value ? (
-                  <Icon name="checkmark-circle" size={24} color="brand" />
-                ) : (
-                  <Icon name="ellipse-outline" size={24} color="mutedForeground" />
-                )
-              }
+              trailing={<SelectionMark isSelected={reason === field.value} />}
             />
           </Touchable>
         ))}

@@ -12,7 +12,7 @@ import { EmptyMessage } from "@/components/ui/empty-message";
 import { FooterBar } from "@/components/ui/footer-bar";
 import { PagedList } from "@/components/ui/paged-list";
 import { StackScreen } from "@/components/ui/screen";
-import { useRefreshMagazine } from "@/hooks/breeders/use-magazine";
+import { refreshMagazine } from "@/hooks/breeders/use-magazine";
 import { useMagazineViewer } from "@/hooks/breeders/use-magazine-viewer";
 import { useReviews } from "@/hooks/reviews/use-reviews";
 import { useItemDisclosure } from "@/hooks/use-item-disclosure";
@@ -29,7 +29,6 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
   // The filter ends when the last review that it matches is deleted.
   const selectedStars = chosenStars && starCounts[chosenStars - 1] ? chosenStars : undefined;
   const reviewsQuery = useReviews(slug, selectedStars);
-  const refreshMagazine = useRefreshMagazine(slug);
   const menu = useItemDisclosure<ReviewEntry>();
 
   const header = (
@@ -44,7 +43,7 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
       <PagedList
         layout="cards"
         query={reviewsQuery}
-        onRefresh={refreshMagazine}
+        onRefresh={() => refreshMagazine(slug)}
         header={header}
         renderItem={(review) => <ReviewCard review={review} onOpenMenu={menu.openItem} />}
         skeleton={<ReviewCardsSkeleton />}

@@ -1,4 +1,4 @@
-import type { Sex } from "@/api/schema";
+import { SEX_OPTIONS } from "@/components/catalog/sex-options";
 import { Chip } from "@/components/ui/chip";
 import { ChipGroup } from "@/components/ui/chip-group";
 import { ContentSection } from "@/components/ui/content-section";
@@ -6,20 +6,17 @@ import type { FilterForm } from "@/hooks/search/use-filter-form";
 import { t } from "@/i18n";
 import { toggleItem } from "@/utils/search/filters";
 
-const SEXES: Sex[] = ["male", "female", "unsexed"];
-
 export function SexFilter({ form: { filters, updateDraft } }: { form: FilterForm }) {
   return (
     <ContentSection title={t("search.filters.groups.sex")}>
       <ChipGroup>
-        {SEXES.map((sex) => (
+        {SEX_OPTIONS.map(({ value, ...chipProps }) => (
           <Chip
-            key={sex}
+            key={value}
             role="checkbox"
-            label={t(`catalog.sex.${sex}`)}
-            {...(sex !== "unsexed" && { icon: sex, iconColor: sex })}
-            isSelected={filters.sex.includes(sex)}
-            onPress={() => updateDraft({ sex: toggleItem(filters.sex, sex) })}
+            isSelected={filters.sex.includes(value)}
+            onPress={() => updateDraft({ sex: toggleItem(filters.sex, value) })}
+            {...chipProps}
           />
         ))}
       </ChipGroup>

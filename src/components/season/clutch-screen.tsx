@@ -7,16 +7,17 @@ import { RecordDetailScreen } from "@/components/season/record-detail-screen";
 import { Button } from "@/components/ui/button";
 import { useRecordActions } from "@/hooks/breeding/use-record-actions";
 import { useDeletableRecord } from "@/hooks/season/use-deletable-record";
-import { useEggSheet } from "@/hooks/season/use-egg-sheet";
 import { useSeasonIndex } from "@/hooks/season/use-season-index";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 import { describeClutchDeletion } from "@/utils/season/deletion-text";
+import type { LinkedEgg } from "@/utils/season/season-index";
 import { formatClutchName } from "@/utils/season/season-text";
 
 export function ClutchScreen({ clutchId }: { clutchId: string }) {
   const { clutchesById } = useSeasonIndex();
   const { deleteClutch } = useRecordActions();
-  const { eggSheet, openEggSheet } = useEggSheet();
+  const eggSheet = useItemDisclosure<LinkedEgg>();
   const { record: clutch, confirmDeletion } = useDeletableRecord({
     record: clutchesById.get(clutchId),
     describeDeletion: describeClutchDeletion,
@@ -37,8 +38,8 @@ export function ClutchScreen({ clutchId }: { clutchId: string }) {
       ]}
       footer={<Button label={t("season.clutch.printLabels")} icon="qr-code" variant="secondary" onPress={openLabels} />}
     >
-      <ClutchDetails clutch={clutch} onEggPress={openEggSheet} />
-      {eggSheet && <EggSheet {...eggSheet} />}
+      <ClutchDetails clutch={clutch} onEggPress={eggSheet.openItem} />
+      {eggSheet.item && <EggSheet egg={eggSheet.item} {...eggSheet.sheetState} />}
     </RecordDetailScreen>
   );
 }

@@ -3,17 +3,22 @@ import { router } from "expo-router";
 import { EggIllustration } from "@/components/season/egg-illustration";
 import { EggStatusButtons } from "@/components/season/egg-status-buttons";
 import { AppText } from "@/components/ui/app-text";
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { HStack, VStack } from "@/components/ui/stack";
 import { TextButton } from "@/components/ui/text-button";
 import { useClutchCaption } from "@/hooks/season/use-clutch-caption";
-import type { EggSheetState } from "@/hooks/season/use-egg-sheet";
 import { useAfterDismiss } from "@/hooks/use-after-dismiss";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
+import type { LinkedEgg } from "@/utils/season/season-index";
 import { formatEggName, formatEggStatus, formatPairName } from "@/utils/season/season-text";
 
-export function EggSheet({ egg, isOpen, onClose }: EggSheetState) {
+interface EggSheetProps extends SheetState {
+  /** As it was when the sheet opened, so that the buttons do not change while the sheet closes. */
+  egg: LinkedEgg;
+}
+
+export function EggSheet({ egg, isOpen, onClose }: EggSheetProps) {
   const currentDate = useCurrentDate();
   const clutchCaption = useClutchCaption(egg.clutch);
   const { closeAndRun, onDismiss } = useAfterDismiss(onClose);

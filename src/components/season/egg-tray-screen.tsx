@@ -14,15 +14,16 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { VStack } from "@/components/ui/stack";
 import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { useRecordsQuery } from "@/hooks/breeding/use-records-query";
-import { useEggSheet } from "@/hooks/season/use-egg-sheet";
 import { useEggTray } from "@/hooks/season/use-egg-tray";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 import { EGG_GROUPS, type EggGroup } from "@/utils/season/egg-counts";
+import type { LinkedEgg } from "@/utils/season/season-index";
 
 export function EggTrayScreen({ initialGroup }: { initialGroup: EggGroup }) {
   const { season, group, setGroup, counts, rows } = useEggTray(initialGroup);
   const { refreshRecords } = useRecordsQuery();
-  const { eggSheet, openEggSheet } = useEggSheet();
+  const eggSheet = useItemDisclosure<LinkedEgg>();
   const openNewClutch = () => router.push("/clutches/new");
   const isIncubating = group === "incubating";
   const options = EGG_GROUPS.map((value) => ({
@@ -45,7 +46,7 @@ export function EggTrayScreen({ initialGroup }: { initialGroup: EggGroup }) {
         items={rows}
         getKey={(row) => row.key}
         getItemType={(row) => row.kind}
-        renderItem={(row) => <TrayRowItem row={row} onEggPress={openEggSheet} />}
+        renderItem={(row) => <TrayRowItem row={row} onEggPress={eggSheet.openItem} />}
         onRefresh={refreshRecords}
         header={!isIncubating && <SeasonListHeader summary={t("season.counts.eggs", { count: counts[group] })} />}
         empty={
@@ -59,7 +60,7 @@ export function EggTrayScreen({ initialGroup }: { initialGroup: EggGroup }) {
           </RecordsPlaceholder>
         }
       />
-      {eggSheet && <EggSheet {...eggSheet} />}
+      {eggSheet.item && <EggSheet egg={eggSheet.item} {...eggSheet.sheetState} />}
     </StackScreen>
   );
 }

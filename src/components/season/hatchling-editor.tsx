@@ -46,7 +46,7 @@ export function HatchlingEditor({ egg, hatchling, onUndone }: HatchlingProps & {
       editor={editor}
       secondaryAction={{ label: t("season.egg.printLabel"), icon: "qr-code", onPress: editor.submitAndOpenLabel }}
       actions={
-        <TextButton label={t("season.undo")} accessibilityLabel={t("season.egg.undoHatch")} onPress={undoHatch} />
+        <TextButton label={t("common.undo")} accessibilityLabel={t("season.egg.undoHatch")} onPress={undoHatch} />
       }
     >
       <HatchSummary egg={egg} hatchling={hatchling} />

@@ -12,14 +12,14 @@ import { MIN_RECORD_YEAR } from "@/constants/animal-limits";
 import { usePairingForm, type PairingFormTarget } from "@/hooks/season/use-pairing-form";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { t } from "@/i18n";
-import { parseIsoDate } from "@/utils/calendar-date";
+import { getCalendarYear } from "@/utils/calendar-date";
 
 export function PairingEditor(target: PairingFormTarget) {
   const editor = usePairingForm(target);
   const { control } = editor.form;
   const { male, female } = editor;
   // Breeders plan next season's pairs over the winter.
-  const nextYear = parseIsoDate(useCurrentDate()).getFullYear() + 1;
+  const nextYear = getCalendarYear(useCurrentDate()) + 1;
 
   return (
     <FormScreen

@@ -14,11 +14,9 @@ import { showToast } from "@/state/toast";
 import { pickChangedFields } from "@/utils/changed-fields";
 import { getAccountArea, type Area } from "@/utils/cities/area";
 import { navigateBack } from "@/utils/navigation";
+import { createTextSchema } from "@/utils/text-schema";
 
-const nameSchema = z
-  .string()
-  .trim()
-  .max(MAX_NAME_LENGTH, t("common.validation.tooLong", { max: MAX_NAME_LENGTH }));
+const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 
 const profileSchema = z.object({
   avatar: z.custom<PhotoDraft | null>(),

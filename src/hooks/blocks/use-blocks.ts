@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, type UseMutationResult } from "@tanstack/react-query";
+import { useMutation, useQuery, type UseMutationResult } from "@tanstack/react-query";
 
 import { queryKeyRoots } from "@/api/query-keys";
 import type { UserSummary } from "@/api/schema";
@@ -7,9 +7,8 @@ import { useOptionalAccount } from "@/hooks/accounts/use-account";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
 import { t } from "@/i18n";
+import { invalidateQueryKeys } from "@/state/query-cache";
 import { showErrorToast, showToast } from "@/state/toast";
-
-const AFFECTED_QUERY_KEYS = [queryKeyRoots.blocks, queryKeyRoots.posts, queryKeyRoots.notifications];
 
 export type BlockTarget = Pick<UserSummary, "id" | "name">;
 
@@ -40,7 +39,6 @@ export function useIsBlocked(id: string): boolean {
 
 export function useBlockMutation(): UseMutationResult<undefined, unknown, BlockChange> {
   const api = useApi();
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn({ user, isBlocked }: BlockChange) {
       const options = { params: { path: { id: user.id } } };
@@ -49,7 +47,7 @@ export function useBlockMutation(): UseMutationResult<undefined, unknown, BlockC
     },
     onSuccess(_result, { user, isBlocked }) {
       showToast({ text: t(isBlocked ? "blocks.blocked" : "blocks.unblocked", { name: user.name }) });
-      return Promise.all(AFFECTED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+      return invalidateQueryKeys(queryKeyRoots.blocks, queryKeyRoots.posts, queryKeyRoots.notifications);
     },
     onError: showErrorToast,
   });

@@ -11,13 +11,10 @@ import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
 import { completeUrl, isWebUrl } from "@/utils/breeders/shop-links";
 import { navigateBack } from "@/utils/navigation";
+import { createTextSchema } from "@/utils/text-schema";
 
 export const MAX_LINK_COUNT = 5;
 const MAX_LINK_LENGTH = 300;
-
-function createTextSchema(max: number): z.ZodString {
-  return z.string().trim().max(max, t("common.validation.tooLong", { max }));
-}
 
 const linkSchema = createTextSchema(MAX_LINK_LENGTH)
   .transform(completeUrl)

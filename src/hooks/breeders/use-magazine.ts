@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { queryKeyRoots } from "@/api/query-keys";
 import type { Magazine } from "@/api/schema";
@@ -6,7 +6,7 @@ import { unwrapResponse } from "@/api/unwrap-response";
 import { useOptionalAccount } from "@/hooks/accounts/use-account";
 import { getBreederListingsKey } from "@/hooks/breeders/use-breeder-listings";
 import { useApi } from "@/hooks/use-api";
-import { PERSISTED_QUERY_OPTIONS } from "@/state/query-cache";
+import { invalidateQueryKeys, PERSISTED_QUERY_OPTIONS } from "@/state/query-cache";
 
 const MAGAZINES_KEY = [...queryKeyRoots.breeders, "magazine"];
 
@@ -21,10 +21,8 @@ export function useMagazine(slug: string): UseQueryResult<Magazine> {
   });
 }
 
-/** Returns the function that refetches the page, the listings and the reviews of `slug`. */
-export function useRefreshMagazine(slug: string): () => Promise<unknown> {
-  const queryClient = useQueryClient();
+/** Refetches the page, the listings and the reviews of `slug`. */
+export function refreshMagazine(slug: string): Promise<void> {
   // Every magazine, because the open one may be cached under a former slug.
-  const queryKeys = [MAGAZINES_KEY, getBreederListingsKey(slug), [...queryKeyRoots.reviews, slug]];
-  return () => Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  return invalidateQueryKeys(MAGAZINES_KEY, getBreederListingsKey(slug), [...queryKeyRoots.reviews, slug]);
 }

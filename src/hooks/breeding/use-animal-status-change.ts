@@ -30,7 +30,7 @@ export function useAnimalStatusChange(
     updateAnimal(id, { status });
     // An undo would not reopen the listing, and over the limit the server would refuse it.
     const isUndoable = !hasActiveListing && !isOverLimit;
-    const undoAction = { label: t("breeding.menu.undo"), onPress: () => updateAnimal(id, { status: animal.status }) };
+    const undoAction = { label: t("common.undo"), onPress: () => updateAnimal(id, { status: animal.status }) };
     showToast({ text: t(`breeding.menu.markedAs.${status}`, { name }), action: isUndoable ? undoAction : undefined });
   };
 }

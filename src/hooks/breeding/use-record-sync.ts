@@ -1,4 +1,3 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { ApiError } from "@/api/api-error";
@@ -12,6 +11,7 @@ import { useApi } from "@/hooks/use-api";
 import { getRecordQueue } from "@/state/breeding/record-queue";
 import { replayQueue } from "@/state/breeding/record-sync";
 import { useConnectionStore } from "@/state/connection-store";
+import { invalidateQueryKeys } from "@/state/query-cache";
 import { findNextEntry } from "@/utils/breeding/mutation-queue";
 import type { RecordMutation } from "@/utils/breeding/record-types";
 import { retryWithBackoff } from "@/utils/retry-with-backoff";
@@ -19,18 +19,17 @@ import { retryWithBackoff } from "@/utils/retry-with-backoff";
 /** The mutations that can change what a listing or an inbreeding check shows. */
 const ANIMAL_EDIT_TYPES: RecordMutation["type"][] = ["animal.update", "animal.delete", "egg.update"];
 
+function invalidateAffectedQueries(mutations: RecordMutation[]): void {
+  void invalidateQueryKeys(queryKeyRoots.account);
+  if (mutations.some((mutation) => ANIMAL_EDIT_TYPES.includes(mutation.type))) {
+    void invalidateQueryKeys(queryKeyRoots.listings, queryKeyRoots.breeders, queryKeyRoots.inbreeding);
+  }
+}
+
 function useReplayQueue(): () => Promise<void> {
   const api = useApi();
   const account = useAccount();
-  const queryClient = useQueryClient();
   const resolvePhoto = useResolvePhoto();
-
-  function invalidateAffectedQueries(mutations: RecordMutation[]): void {
-    const { listings, breeders, inbreeding } = queryKeyRoots;
-    const hasAnimalEdit = mutations.some((mutation) => ANIMAL_EDIT_TYPES.includes(mutation.type));
-    const queryKeys = [queryKeyRoots.account, ...(hasAnimalEdit ? [listings, breeders, inbreeding] : [])];
-    for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
-  }
 
   return () =>
     replayQueue(account.id, {

@@ -5,10 +5,10 @@ import type { ListingDetail } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useWaitForRecordSync } from "@/hooks/breeding/use-record-sync";
 import { useEditorForm, type EditorForm } from "@/hooks/forms/use-editor-form";
-import { useListingCache } from "@/hooks/listings/use-listing-cache";
 import { useRequestPushPermission } from "@/hooks/notifications/use-push-permission";
 import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
+import { invalidateListings, storeListing } from "@/state/listings/listing-cache";
 import { showToast } from "@/state/toast";
 import { listingFormSchema, type ListingFormValues } from "@/utils/listings/listing-form-schema";
 import { navigateBack } from "@/utils/navigation";
@@ -21,7 +21,6 @@ export function useNewListingForm(animalId: string, defaultCurrency: string): Ed
   const api = useApi();
   const waitForRecordSync = useWaitForRecordSync();
   const requestPushPermission = useRequestPushPermission();
-  const { invalidateListings, storeListing } = useListingCache();
 
   return useEditorForm({
     draftName: `listing/new/${animalId}`,
@@ -45,7 +44,6 @@ export function useNewListingForm(animalId: string, defaultCurrency: string): Ed
 
 export function useEditListingForm({ id, price, currency, description }: ListingDetail): EditorForm<ListingFormValues> {
   const api = useApi();
-  const { storeListing } = useListingCache();
 
   return useEditorForm({
     draftName: `listing/${id}`,

@@ -3,10 +3,10 @@ import { useMutation } from "@tanstack/react-query";
 import { hasErrorCode } from "@/api/api-error";
 import type { ListingStatus, ListingSummary } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
-import { useListingCache } from "@/hooks/listings/use-listing-cache";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
+import { storeListing } from "@/state/listings/listing-cache";
 import { showErrorToast, showToast } from "@/state/toast";
 import { openMembership } from "@/utils/membership/open-membership";
 
@@ -16,7 +16,6 @@ export type ChangeListingStatus = (listing: ListingSummary, status: ListingStatu
 export function useListingStatusChange(): { changeStatus: ChangeListingStatus; isPending: boolean } {
   const api = useApi();
   const { playHaptic } = useServices();
-  const { storeListing } = useListingCache();
 
   const { mutate, isPending } = useMutation({
     mutationFn: ({ id, status }: Pick<ListingSummary, "id" | "status">) =>
@@ -33,7 +32,7 @@ export function useListingStatusChange(): { changeStatus: ChangeListingStatus; i
     playHaptic("success");
     showToast({
       text: t(`listings.manage.done.${status}`, { name: previousListing.name }),
-      action: { label: t("listings.manage.undo"), onPress: () => mutate(previousListing) },
+      action: { label: t("common.undo"), onPress: () => mutate(previousListing) },
     });
   }
 

@@ -2,8 +2,8 @@ import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-q
 
 import type { ListingDetail, ListingSummary } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
-import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
 import { useApi } from "@/hooks/use-api";
+import { listingQueryKeys } from "@/state/listings/listing-cache";
 
 export function useListingQuery(listingId: string): UseQueryResult<ListingDetail> {
   const api = useApi();

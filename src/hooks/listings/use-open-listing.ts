@@ -2,7 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
 
 import type { ListingSummary } from "@/api/schema";
-import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
+import { listingQueryKeys } from "@/state/listings/listing-cache";
 
 /** Opens the detail screen, which shows the card's data while the rest loads. */
 export function useOpenListing(): (listing: ListingSummary) => void {

@@ -1,8 +1,8 @@
 import type { ListingStatus, ListingSummary } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
-import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
+import { listingQueryKeys } from "@/state/listings/listing-cache";
 import { deviceCurrency } from "@/utils/locale";
 
 export function useOwnListings(filter: { status?: ListingStatus; animalId?: string } = {}): PagedQuery<ListingSummary> {

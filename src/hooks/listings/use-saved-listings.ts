@@ -4,10 +4,10 @@ import { router } from "expo-router";
 import type { SavedListingEntry } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useOptionalAccount } from "@/hooks/accounts/use-account";
-import { listingQueryKeys } from "@/hooks/listings/listing-query-keys";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
 import { useServices } from "@/hooks/use-services";
+import { listingQueryKeys } from "@/state/listings/listing-cache";
 import { PERSISTED_QUERY_OPTIONS } from "@/state/query-cache";
 import { showErrorToast } from "@/state/toast";
 

@@ -9,6 +9,7 @@ import { useSubmitForm, type SubmitForm } from "@/hooks/forms/use-submit-form";
 import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
+import { createTextSchema } from "@/utils/text-schema";
 
 export type ReportTarget = Pick<ReportCreate, "targetType" | "targetId">;
 
@@ -27,10 +28,7 @@ const reportSchema = z
       .enum(REPORT_REASONS)
       .nullable()
       .pipe(z.enum(REPORT_REASONS, t("moderation.reasonRequired"))),
-    details: z
-      .string()
-      .trim()
-      .max(MAX_MESSAGE_LENGTH, t("common.validation.tooLong", { max: MAX_MESSAGE_LENGTH })),
+    details: createTextSchema(MAX_MESSAGE_LENGTH),
   })
   .refine(({ reason, details }) => reason !== "other" || details !== "", {
     path: ["details"],

@@ -14,16 +14,14 @@ import { postKeys, prependCachedItem } from "@/hooks/posts/post-cache";
 import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
+import { createTextSchema } from "@/utils/text-schema";
 
 export const MAX_POST_PHOTO_COUNT = 6;
 
 const postSchema = z
   .object({
     id: z.string(),
-    body: z
-      .string()
-      .trim()
-      .max(MAX_DESCRIPTION_LENGTH, t("common.validation.tooLong", { max: MAX_DESCRIPTION_LENGTH })),
+    body: createTextSchema(MAX_DESCRIPTION_LENGTH),
     photos: z.array(z.custom<PhotoDraft>()),
   })
   .refine(({ body, photos }) => body !== "" || photos.length > 0, {

@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { Magazine } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
-import { useInvalidateRatings } from "@/hooks/reviews/use-reviews";
+import { invalidateRatings } from "@/hooks/reviews/use-reviews";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
@@ -17,7 +17,6 @@ interface ReviewDeletion {
 export function useDeleteReview({ slug, name }: Magazine, onDeleted?: () => void): ReviewDeletion {
   const api = useApi();
   const { confirmAction } = useServices();
-  const invalidateRatings = useInvalidateRatings();
   const mutation = useMutation({
     mutationFn: () => unwrapResponse(api.DELETE("/breeders/{slug}/review", { params: { path: { slug } } })),
     onSuccess: () => {

@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Magazine, ReviewWrite } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useEditorForm, type EditorForm } from "@/hooks/forms/use-editor-form";
-import { useInvalidateRatings } from "@/hooks/reviews/use-reviews";
+import { invalidateRatings } from "@/hooks/reviews/use-reviews";
 import { useApi } from "@/hooks/use-api";
 import { t } from "@/i18n";
 import { showToast } from "@/state/toast";
@@ -34,7 +34,6 @@ const reviewSchema = z.object({
 
 export function useReviewForm({ id, slug, ownReview }: Magazine): EditorForm<ReviewWrite> {
   const api = useApi();
-  const invalidateRatings = useInvalidateRatings();
   return useEditorForm({
     draftName: `review/${id}`,
     schema: reviewSchema,

@@ -1,10 +1,9 @@
-import { useQueryClient } from "@tanstack/react-query";
-
 import { queryKeyRoots } from "@/api/query-keys";
 import type { ReviewEntry } from "@/api/schema";
 import { unwrapResponse } from "@/api/unwrap-response";
 import { useApi } from "@/hooks/use-api";
 import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
+import { invalidateQueryKeys } from "@/state/query-cache";
 
 /** The reviews of a breeder, newest first. With `stars`, only those that give that many. */
 export function useReviews(slug: string, stars?: number): PagedQuery<ReviewEntry> {
@@ -16,11 +15,7 @@ export function useReviews(slug: string, stars?: number): PagedQuery<ReviewEntry
   });
 }
 
-/** Returns the function that refetches every read with a review or a rating in it. */
-export function useInvalidateRatings(): () => void {
-  const queryClient = useQueryClient();
-  return () => {
-    for (const queryKey of [queryKeyRoots.reviews, queryKeyRoots.breeders, queryKeyRoots.listings])
-      void queryClient.invalidateQueries({ queryKey });
-  };
+/** Refetches every read with a review or a rating in it. */
+export function invalidateRatings(): void {
+  void invalidateQueryKeys(queryKeyRoots.reviews, queryKeyRoots.breeders, queryKeyRoots.listings);
 }

@@ -41,7 +41,7 @@ export function useEggActions(egg: LinkedEgg): EggActions {
     const restoreStatus = () => updateEgg(egg.id, { status: egg.status, hatchedOn: egg.hatchedOn });
     showToast({
       text: t(`season.egg.marked.${status}`, { index: egg.index }),
-      action: { label: t("season.undo"), onPress: restoreStatus },
+      action: { label: t("common.undo"), onPress: restoreStatus },
     });
   }
 

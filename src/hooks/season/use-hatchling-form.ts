@@ -14,6 +14,7 @@ import { pickChangedFields } from "@/utils/changed-fields";
 import { formatDate } from "@/utils/date-text";
 import { navigateBack } from "@/utils/navigation";
 import type { LinkedEgg } from "@/utils/season/season-index";
+import { createTextSchema } from "@/utils/text-schema";
 
 type NextScreen = "previous" | "label";
 
@@ -28,11 +29,7 @@ interface HatchlingForm extends EditorForm<HatchlingValues> {
 function createHatchlingSchema(laidOn: IsoDate, currentDate: IsoDate): z.ZodType<HatchlingValues, HatchlingValues> {
   const dateMessage = t("season.hatchling.validation.hatchedOn", { laidOn: formatDate(laidOn) });
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, t("common.validation.required"))
-      .max(MAX_NAME_LENGTH, t("common.validation.tooLong", { max: MAX_NAME_LENGTH })),
+    name: createTextSchema(MAX_NAME_LENGTH).min(1, t("common.validation.required")),
     hatchedOn: z.iso.date().refine((date) => date >= laidOn && date <= currentDate, dateMessage),
     morphs: z.array(z.string()),
     photos: z.array(z.custom<PhotoDraft>()),

@@ -9,7 +9,7 @@ import { useConfirmPairingWarnings } from "@/hooks/genetics/use-confirm-pairing-
 import { useSelectedSeason } from "@/hooks/season/use-selected-season";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import type { LocalAnimal, PairingValues } from "@/utils/breeding/record-types";
-import { parseIsoDate, type IsoDate } from "@/utils/calendar-date";
+import { getCalendarYear, type IsoDate } from "@/utils/calendar-date";
 import { pickChangedFields } from "@/utils/changed-fields";
 import { navigateBack } from "@/utils/navigation";
 import { createPairingSchema } from "@/utils/season/pairing-schema";
@@ -26,7 +26,7 @@ export type PairingFormControl = Control<PairingValues, unknown, PairingValues>;
 type PairingForm = EditorForm<PairingValues> & Record<ParentSex, LocalAnimal | undefined>;
 
 function getInitialValues({ pairing, maleId = "", femaleId = "" }: PairingFormTarget, today: IsoDate): PairingValues {
-  if (!pairing) return { maleId, femaleId, season: parseIsoDate(today).getFullYear(), pairedOn: today, notes: "" };
+  if (!pairing) return { maleId, femaleId, season: getCalendarYear(today), pairedOn: today, notes: "" };
   const { season, pairedOn, notes } = pairing;
   return { maleId: pairing.maleId, femaleId: pairing.femaleId, season, pairedOn, notes };
 }

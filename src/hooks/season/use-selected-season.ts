@@ -4,7 +4,7 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useSeasonIndex } from "@/hooks/season/use-season-index";
 import { useCurrentDate } from "@/hooks/use-current-date";
 import { getSeasonStore } from "@/state/season/season-store";
-import { parseIsoDate } from "@/utils/calendar-date";
+import { getCalendarYear } from "@/utils/calendar-date";
 import { getDefaultSeason } from "@/utils/season/season-summary";
 
 interface SeasonSelection {
@@ -16,7 +16,7 @@ interface SeasonSelection {
 
 export function useSelectedSeason(): SeasonSelection {
   const { pairings } = useSeasonIndex();
-  const currentYear = parseIsoDate(useCurrentDate()).getFullYear();
+  const currentYear = getCalendarYear(useCurrentDate());
   const store = getSeasonStore(useAccount().id);
   const defaultSeason = getDefaultSeason(pairings, currentYear);
   const season = useStore(store, (state) => state.season) ?? defaultSeason;

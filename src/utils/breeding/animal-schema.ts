@@ -7,7 +7,8 @@ import { t } from "@/i18n";
 import { createsLineageCycle } from "@/utils/breeding/lineage";
 import { describeSexConflict } from "@/utils/breeding/record-text";
 import type { AnimalValues, BreedingRecords, LocalAnimal } from "@/utils/breeding/record-types";
-import { parseIsoDate, type IsoDate } from "@/utils/calendar-date";
+import { getCalendarYear, type IsoDate } from "@/utils/calendar-date";
+import { createTextSchema } from "@/utils/text-schema";
 
 export const SEXES = ["female", "male", "unsexed"] as const satisfies Sex[];
 export const ANIMAL_STATUSES = ["active", "sold", "deceased"] as const satisfies AnimalStatus[];
@@ -18,7 +19,7 @@ const DEFAULT_SPECIES = "crested_gecko";
 export type AnimalFormValues = Omit<AnimalValues, "season"> & { season: number | null };
 
 export function resolveSeason(values: Pick<AnimalFormValues, "season" | "hatchDate">, currentDate: IsoDate): number {
-  return values.season ?? parseIsoDate(values.hatchDate ?? currentDate).getFullYear();
+  return values.season ?? getCalendarYear(values.hatchDate ?? currentDate);
 }
 
 export function getAnimalValues({ id, isDeleted, createdAt, ...values }: LocalAnimal): AnimalValues {
@@ -42,13 +43,6 @@ export function buildNewAnimalValues(records: BreedingRecords, sex: Sex = "unsex
     photos: [],
     notes: "",
   };
-}
-
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, t("common.validation.tooLong", { max: maxLength }));
 }
 
 /** `animal` is undefined for a new animal, which has neither descendants nor pairings. */

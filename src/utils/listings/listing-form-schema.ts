@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_DESCRIPTION_LENGTH } from "@/constants/input-limits";
 import { t } from "@/i18n";
+import { createTextSchema } from "@/utils/text-schema";
 import { parseTypedDecimal } from "@/utils/typed-decimal";
 
 /** Exclusive, as on the server. */
@@ -15,10 +16,7 @@ export const listingFormSchema = z.object({
     .refine((price) => Number(price) > 0, t("listings.form.priceInvalid"))
     .refine((price) => Number(price) < PRICE_LIMIT, t("listings.form.priceTooHigh")),
   currency: z.string(),
-  description: z
-    .string()
-    .trim()
-    .max(MAX_DESCRIPTION_LENGTH, t("common.validation.tooLong", { max: MAX_DESCRIPTION_LENGTH })),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH),
 });
 
 export type ListingFormValues = z.infer<typeof listingFormSchema>;

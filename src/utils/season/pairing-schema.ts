@@ -4,6 +4,7 @@ import { MAX_DESCRIPTION_LENGTH } from "@/constants/input-limits";
 import { t } from "@/i18n";
 import type { BreedingRecords, LocalAnimal, PairingValues } from "@/utils/breeding/record-types";
 import type { ParentSex } from "@/utils/season/season-index";
+import { createTextSchema } from "@/utils/text-schema";
 
 export function isEligiblePartner(animal: LocalAnimal | undefined, sex: ParentSex): boolean {
   return animal?.sex === sex && animal.status === "active";
@@ -24,9 +25,6 @@ export function createPairingSchema(
     femaleId: createPartnerSchema("female"),
     season: z.int(),
     pairedOn: z.iso.date(),
-    notes: z
-      .string()
-      .trim()
-      .max(MAX_DESCRIPTION_LENGTH, t("common.validation.tooLong", { max: MAX_DESCRIPTION_LENGTH })),
+    notes: createTextSchema(MAX_DESCRIPTION_LENGTH),
   });
 }

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { HStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
 import { colorTokens, type ColorSchemeName } from "@/constants/colors";
@@ -40,11 +40,7 @@ export function AppearancePicker() {
             <AppText variant="control" align="center">
               {t(`accounts.display.appearances.${appearance}`)}
             </AppText>
-            <Icon
-              name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-              size={22}
-              color={isSelected ? "brand" : "mutedForeground"}
-            />
+            <SelectionMark isSelected={isSelected} />
           </Touchable>
         );
       })}

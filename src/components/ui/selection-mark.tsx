@@ -1,4 +1,4 @@
-import { Icon } from "@/components/ui/icon";
+import { Icon } from "./icon";
 
 export function SelectionMark({ isSelected }: { isSelected: boolean }) {
   if (isSelected) return <Icon name="checkmark-circle" size={24} color="brand" />;
