@@ -1,11 +1,7 @@
 import { expect, test } from "./support/fixtures";
-import { seedListing, setListingStatus } from "./support/listings";
+import { seedListing, seedListings, setListingStatus } from "./support/listings";
 import { seedAnimal } from "./support/records";
-import { createBreeder, createKeeper, openAppAs, type TestUser } from "./support/users";
-
-function seedListings(breeder: TestUser, listingCount: number): Promise<unknown> {
-  return Promise.all(Array.from({ length: listingCount }, () => seedListing(breeder)));
-}
+import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("a breeder picks an animal and lists it at the price typed", async ({ page, apiUrl }) => {
   const breeder = await createBreeder(apiUrl);

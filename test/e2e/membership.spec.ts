@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { seedListing } from "./support/listings";
+import { seedListings } from "./support/listings";
 import { seedAnimal } from "./support/records";
 import { createBreeder, openAppAs } from "./support/users";
 
@@ -7,7 +7,7 @@ test("a purchase returns to the interrupted listing with its draft", async ({ pa
   const breeder = await createBreeder(apiUrl);
   await openAppAs(page, breeder, `/listings/new?animalId=${(await seedAnimal(breeder)).id}`);
   await page.getByRole("textbox", { name: "Price" }).fill("320");
-  await Promise.all(Array.from({ length: 5 }, () => seedListing(breeder)));
+  await seedListings(breeder, 5);
   await page.reload();
 
   await page.getByRole("button", { name: "See membership plans" }).click();

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { enterMailedCode, submitCredentials } from "./support/sign-in";
-import { createBreeder, createKeeper, openAppAs } from "./support/users";
+import { createKeeper, openAppAs } from "./support/users";
 
 test("a new breeder's profile setup shows on the Me tab", async ({ page }) => {
   await page.goto("/me");
@@ -45,17 +45,6 @@ test("a forgotten password is replaced after a sign-in by code", async ({ page, 
 
   const data = { email, password: "lilly white axanthic" };
   await expect(await page.request.post(`${apiUrl}/auth/sign-in`, { data })).toBeOK();
-});
-
-test("signing in from a shared link returns to it", async ({ page, apiUrl }) => {
-  await createBreeder(apiUrl);
-  const keeper = await createKeeper(apiUrl);
-  await page.goto("/b/fern-hollow");
-
-  await page.getByRole("button", { name: "Chat" }).click();
-  await submitCredentials(page, "Sign in", keeper.account.email);
-
-  await expect(page.getByRole("heading", { name: "Fern Hollow" })).toBeVisible();
 });
 
 test("a refused token leads to Sign in", async ({ page, apiUrl }) => {

@@ -1,17 +1,10 @@
 import type { Magazine, ReviewEntry } from "@/api/schema";
 
+import { buildBreederSummary } from "./listings";
+
 export function buildMagazine(overrides: Partial<Magazine> = {}): Magazine {
   return {
-    id: "user-2",
-    name: "Ember Scale",
-    slug: "ember-scale",
-    city: "Beaverton, Oregon",
-    avatar: null,
-    cover: null,
-    rating: null,
-    reviewCount: 0,
-    starCounts: [0, 0, 0, 0, 0],
-    availableCount: 0,
+    ...buildBreederSummary({ rating: null, reviewCount: 0, starCounts: [0, 0, 0, 0, 0], availableCount: 0 }),
     story: null,
     offersPickup: false,
     offersShipping: false,

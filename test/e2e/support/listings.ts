@@ -15,6 +15,10 @@ export async function seedListing(
   return unwrapResponse(breeder.api.POST("/listings", { body: { animalId: animal.id, price, currency, description } }));
 }
 
+export function seedListings(breeder: TestUser, listingCount: number): Promise<ListingDetail[]> {
+  return Promise.all(Array.from({ length: listingCount }, () => seedListing(breeder)));
+}
+
 export function setListingStatus(breeder: TestUser, id: string, status: ListingStatus): Promise<ListingDetail> {
   return unwrapResponse(breeder.api.PATCH("/listings/{id}", { params: { path: { id } }, body: { status } }));
 }

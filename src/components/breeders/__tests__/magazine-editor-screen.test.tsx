@@ -3,21 +3,22 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { MagazineEditorScreen } from "@/components/breeders/magazine-editor-screen";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildMagazine } from "@/test/factories/breeders";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const routes = { "GET /breeders/fern-hollow": buildMagazine(), "PATCH /me": buildAccount() };
 
 async function saveLink(text: string): Promise<void> {
-  await fireEvent.press(screen.getByRole("button", { name: "Add a website or social link" }));
+  await pressButton("Add a website or social link");
   await fireEvent.changeText(screen.getByLabelText("Link 1"), text);
-  await fireEvent.press(screen.getByRole("button", { name: "Save page" }));
+  await pressButton("Save page");
 }
 
 it("previews a story that is not saved yet", async () => {
   await renderWithProviders(<MagazineEditorScreen />, { routes });
   await fireEvent.changeText(screen.getByLabelText("Our story"), "It began with one crestie.");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Preview" }));
+  await pressButton("Preview");
 
   expect(await screen.findByText("It began with one crestie.")).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { Magazine, ReviewEntry } from "@/api/schema";
 import { MagazineScreen } from "@/components/breeders/magazine-screen";
 import { buildMagazine, buildReview } from "@/test/factories/breeders";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function renderMagazine(overrides: Partial<Magazine> = {}, reviews: ReviewEntry[] = []) {
@@ -12,10 +13,6 @@ function renderMagazine(overrides: Partial<Magazine> = {}, reviews: ReviewEntry[
       "GET /breeders/ember-scale/reviews": { items: reviews, nextCursor: null },
     },
   });
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("passes the link to the system share sheet", async () => {

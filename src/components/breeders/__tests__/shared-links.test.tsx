@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type * as Linking from "expo-linking";
 
 import { buildMagazine } from "@/test/factories/breeders";
+import { pressButton } from "@/test/press-button";
 import { renderApp, type RenderOptions } from "@/test/render";
 
 const SHARED_URLS = ["https://lamella.example/b/ember-scale", "lamella://b/ember-scale"];
@@ -49,7 +50,7 @@ it("goes back to Discover from a page that started the app", async () => {
   const { view } = await launchWithUrl("https://lamella.example/b/ember-scale");
   await screen.findByRole("heading", { name: "Ember Scale" });
 
-  await fireEvent.press(screen.getByRole("button", { name: "Back" }));
+  await pressButton("Back");
 
   expect(view.getPathname()).toBe("/");
 });

@@ -2,9 +2,10 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { AnimalEditorScreen, ExistingAnimalEditorScreen } from "@/components/breeding/animal-editor-screen";
 import { buildAnimal, buildPairWithClutch, listQueuedMutations, preloadRecords } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
-function pressControl(role: "button" | "radio" | "checkbox", name: string | RegExp): Promise<unknown> {
+function pressControl(role: "radio" | "checkbox", name: string | RegExp): Promise<unknown> {
   return fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -15,7 +16,7 @@ async function expectSavedValues(values: object): Promise<void> {
 it("requires a name", async () => {
   await renderWithProviders(<AnimalEditorScreen />);
 
-  await pressControl("button", "Add to collection");
+  await pressButton("Add to collection");
 
   expect(await screen.findByText("Give this animal a name or an ID.")).toBeOnTheScreen();
 });
@@ -24,11 +25,11 @@ it("saves a possible het in breeders' notation, and no unchanged field", async (
   preloadRecords({ animals: [buildAnimal()] });
   await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
 
-  await pressControl("button", "Add morph");
+  await pressButton("Add morph");
   await pressControl("checkbox", /^Axanthic/);
   await pressControl("radio", "66% het");
-  await pressControl("button", "Done");
-  await pressControl("button", "Save");
+  await pressButton("Done");
+  await pressButton("Save");
 
   await expectSavedValues({ morphs: ["66% het Axanthic"] });
 });
@@ -37,11 +38,11 @@ it("saves a trait that the catalogue lacks", async () => {
   preloadRecords({ animals: [buildAnimal()] });
   await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
 
-  await pressControl("button", "Add morph");
+  await pressButton("Add morph");
   await fireEvent.changeText(screen.getByLabelText("Search or type your own"), "Moon Dust");
-  await pressControl("button", /^Add “Moon Dust”/);
-  await pressControl("button", "Done");
-  await pressControl("button", "Save");
+  await pressButton(/^Add “Moon Dust”/);
+  await pressButton("Done");
+  await pressButton("Save");
 
   await expectSavedValues({ morphs: ["Moon Dust"] });
 });
@@ -50,10 +51,10 @@ it("replaces a linked dam with an external one", async () => {
   preloadRecords({ animals: [buildAnimal({ id: "pearl", name: "Pearl" }), buildAnimal({ damId: "pearl" })] });
   await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
 
-  await pressControl("button", "Pearl, Dam");
+  await pressButton("Pearl, Dam");
   await fireEvent.changeText(screen.getByLabelText("Name, morph or species"), "Luna");
-  await pressControl("button", /^Use “Luna”/);
-  await pressControl("button", "Save");
+  await pressButton(/^Use “Luna”/);
+  await pressButton("Save");
 
   await expectSavedValues({ damId: null, externalDam: "Luna" });
 });
@@ -62,7 +63,7 @@ it("rejects a daughter as the dam", async () => {
   preloadRecords({ animals: [buildAnimal({ id: "pearl", name: "Pearl" }), buildAnimal({ damId: "pearl" })] });
   await renderWithProviders(<ExistingAnimalEditorScreen animalId="pearl" />);
 
-  await pressControl("button", "Choose dam");
+  await pressButton("Choose dam");
   await pressControl("radio", /^Juniper/);
 
   expect(await screen.findByText(/can’t be its own ancestor/)).toBeOnTheScreen();
@@ -73,7 +74,7 @@ it("names the pairing that a sex change contradicts", async () => {
   await renderWithProviders(<ExistingAnimalEditorScreen animalId="atlas" />);
 
   await pressControl("radio", "Female");
-  await pressControl("button", "Save");
+  await pressButton("Save");
 
   expect(await screen.findByText(/paired with Pearl in 2026/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { AnimalRecordScreen } from "@/components/breeding/animal-record-screen";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildAnimal, listQueuedMutations, preloadRecords } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 it("continues the pedigree through a deleted sire", async () => {
@@ -33,7 +34,7 @@ it("opens Membership instead of making an animal active at the limit", async () 
   preloadRecords({ animals: [...activeAnimals, buildAnimal({ status: "sold" })] });
   const { view } = await renderWithProviders(<AnimalRecordScreen animalId="animal-1" />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "More options" }));
+  await pressButton("More options");
   await chooseSheetAction("Mark as active");
 
   expect(view.getPathname()).toBe("/membership");

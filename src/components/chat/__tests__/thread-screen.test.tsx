@@ -8,6 +8,7 @@ import { buildChatMessage, peer } from "@/test/factories/chat";
 import { buildListingSummary } from "@/test/factories/listings";
 import type { ApiRoutes } from "@/test/fake-api";
 import { socketServer } from "@/test/fake-socket";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const NOT_SENT_TEXT = "Not sent – tap to retry";
@@ -34,7 +35,7 @@ async function renderThread(history: ChatMessage[] = [], routes: ApiRoutes = {})
 
 async function submitMessage(text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText("Message"), text);
-  await fireEvent.press(screen.getByRole("button", { name: "Send" }));
+  await pressButton("Send");
 }
 
 function listSentMessages() {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { ListingDetail } from "@/api/schema";
 import { ListingScreen } from "@/components/listings/listing-screen";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildListingDetail, buildListingSummary } from "@/test/factories/listings";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderApp, renderWithProviders, type RenderOptions } from "@/test/render";
 
 async function renderListing(overrides: Partial<ListingDetail> = {}, { account, routes }: RenderOptions = {}) {
@@ -23,7 +24,7 @@ async function renderListing(overrides: Partial<ListingDetail> = {}, { account, 
 async function openSavedListing(routes: ApiRoutes): Promise<void> {
   const savedPage = { items: [{ id: "listing-1", listing: buildListingSummary() }], nextCursor: null };
   await renderApp("/saved", { routes: { "GET /me/saved-listings": savedPage, ...routes } });
-  await fireEvent.press(await screen.findByRole("button", { name: /^Lilly White/ }));
+  await pressButton(/^Lilly White/);
 }
 
 function createPendingResponse(): Promise<never> {
@@ -47,7 +48,7 @@ it("drops the card's data when the listing turns out to be withdrawn", async () 
 it("explains a het on a press", async () => {
   await renderListing({ morphs: ["het Axanthic"] });
 
-  await fireEvent.press(screen.getByRole("button", { name: /^het Axanthic/ }));
+  await pressButton(/^het Axanthic/);
 
   expect(screen.getByText(/carries one hidden copy of Axanthic/)).toBeOnTheScreen();
 });
@@ -55,7 +56,7 @@ it("explains a het on a press", async () => {
 it("shares the listing's link", async () => {
   const { services } = await renderListing();
 
-  await fireEvent.press(screen.getByRole("button", { name: "Share listing" }));
+  await pressButton("Share listing");
 
   expect(services.sharing.shareLink).toHaveBeenCalledWith({
     title: "Lilly White from Ember Scale",
@@ -67,7 +68,7 @@ it("reports a share sheet that failed to open", async () => {
   const { services } = await renderListing();
   services.sharing.shareLink.mockRejectedValue(new Error("no activity"));
 
-  await fireEvent.press(screen.getByRole("button", { name: "Share listing" }));
+  await pressButton("Share listing");
 
   expect(await screen.findByText("Something went wrong. Please try again.")).toBeOnTheScreen();
 });
@@ -75,7 +76,7 @@ it("reports a share sheet that failed to open", async () => {
 it("opens the chat with a reference to the listing", async () => {
   const { view } = await renderListing();
 
-  await fireEvent.press(screen.getByRole("button", { name: "Chat with breeder" }));
+  await pressButton("Chat with breeder");
 
   expect(view.getPathnameWithParams()).toBe("/chats/user-2?listingId=listing-1");
 });
@@ -89,7 +90,7 @@ it("offers Edit to the owner", async () => {
 it("fills the heart before the server has answered", async () => {
   await renderListing({}, { routes: { "PUT /me/saved-listings/*": createPendingResponse } });
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save listing" }));
+  await pressButton("Save listing");
 
   expect(await screen.findByRole("button", { name: "Remove from saved" })).toBeOnTheScreen();
 });
@@ -100,7 +101,7 @@ it("empties the heart when the save fails", async () => {
     { routes: { "PUT /me/saved-listings/*": () => createErrorResponse(404, "listing_not_found") } },
   );
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save listing" }));
+  await pressButton("Save listing");
   await screen.findByText("This listing is no longer available.");
 
   expect(screen.getByRole("button", { name: "Save listing" })).toBeOnTheScreen();
@@ -109,7 +110,7 @@ it("empties the heart when the save fails", async () => {
 it("asks a signed-out user to sign in before saving", async () => {
   const { view } = await renderListing({}, { account: null });
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save listing" }));
+  await pressButton("Save listing");
 
   expect(view.getPathname()).toBe("/sign-in");
 });

@@ -6,6 +6,7 @@ import { buildAccount } from "@/test/factories/accounts";
 import { buildListingDetail, buildListingSummary } from "@/test/factories/listings";
 import { buildAnimal, buildRecordChanges, preloadRecords } from "@/test/factories/records";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function renderNewListing(routes: ApiRoutes) {
@@ -17,7 +18,7 @@ function renderNewListing(routes: ApiRoutes) {
 
 async function publishListing(price: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText("Price"), price);
-  await fireEvent.press(screen.getByRole("button", { name: "Publish listing" }));
+  await pressButton("Publish listing");
 }
 
 it("sends the animal's queued edit before the listing", async () => {
@@ -54,7 +55,7 @@ it("defaults to the currency of the newest listing", async () => {
 it("offers the existing listing of an animal that is already listed", async () => {
   const { view } = await renderNewListing({ "GET /me/listings": { items: [buildListingSummary()], nextCursor: null } });
 
-  await fireEvent.press(await screen.findByRole("button", { name: "View listing" }));
+  await pressButton("View listing");
 
   expect(view.getPathname()).toBe("/l/listing-1");
 });

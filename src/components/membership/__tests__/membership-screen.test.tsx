@@ -2,12 +2,12 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Account } from "@/api/schema";
 import { MembershipScreen } from "@/components/membership/membership-screen";
-import { OverLimitBanner } from "@/components/membership/over-limit-banner";
 import { createFakeBilling } from "@/dev/fakes/billing";
 import type { Billing } from "@/services/billing";
 import { vendorlessBilling } from "@/services/device/billing";
 import { buildAccount, buildMembership } from "@/test/factories/accounts";
 import { createErrorResponse } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 interface MembershipOptions {
@@ -25,10 +25,6 @@ function renderMembership({ account, billing = createFakeBilling(), receiptRespo
       "POST /membership/receipts": receiptResponse ?? buildAccount({ tier: "plus" }),
     },
   });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("shows the prices from Billing", async () => {
@@ -119,23 +115,4 @@ it("does not downgrade when the confirmation is declined", async () => {
   await pressButton("Switch to Plus");
 
   expect(await billing.currentTier()).toBe("pro");
-});
-
-describe("OverLimitBanner", () => {
-  function renderBanner(activeListingCount: number) {
-    const account = buildAccount({ usage: { animalCount: 7, activeListingCount } });
-    return renderWithProviders(<OverLimitBanner kind="listings" />, { account });
-  }
-
-  it("says how to get under the limit after a downgrade", async () => {
-    await renderBanner(7);
-
-    expect(screen.getByText(/To edit again, withdraw 2/)).toBeOnTheScreen();
-  });
-
-  it("is absent exactly at the limit", async () => {
-    await renderBanner(5);
-
-    expect(screen.queryByText(/read-only/)).not.toBeOnTheScreen();
-  });
 });

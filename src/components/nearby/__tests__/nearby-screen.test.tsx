@@ -5,6 +5,7 @@ import { NativeAreaMap } from "@/components/platform/native-area-map";
 import type { Services } from "@/services/types";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildBreederSummary } from "@/test/factories/listings";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const BREEDER = { ...buildBreederSummary(), lat: 45.59, lng: -122.68, distanceKm: 7.784 };
@@ -42,7 +43,7 @@ it("selects the row of a pressed pin", async () => {
 it("opens the magazine page from a row", async () => {
   const { view } = await renderNearby();
 
-  await fireEvent.press(await screen.findByRole("button", { name: /^Ember Scale/ }));
+  await pressButton(/^Ember Scale/);
 
   expect(view.getPathname()).toBe("/b/ember-scale");
 });

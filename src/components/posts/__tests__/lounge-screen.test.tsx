@@ -5,6 +5,7 @@ import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildAuthor, buildLoungePost } from "@/test/factories/posts";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 async function renderLounge(routes: ApiRoutes = {}, post = buildLoungePost()) {
@@ -13,10 +14,6 @@ async function renderLounge(routes: ApiRoutes = {}, post = buildLoungePost()) {
   });
   await screen.findByText(post.body);
   return result;
-}
-
-function pressButton(name: string | RegExp) {
-  return fireEvent.press(screen.getByRole("button", { name }));
 }
 
 async function sendReport(reason: RegExp) {

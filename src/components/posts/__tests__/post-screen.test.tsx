@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { PostScreen } from "@/components/posts/post-screen";
 import { buildLoungePost, buildPostComment } from "@/test/factories/posts";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 async function renderPost(routes: ApiRoutes = {}) {
@@ -19,7 +20,7 @@ async function renderPost(routes: ApiRoutes = {}) {
 }
 
 async function sendFailingComment() {
-  await fireEvent.press(await screen.findByRole("button", { name: "Send comment" }));
+  await pressButton("Send comment");
   await screen.findByText(/Lamella is having trouble/);
 }
 
@@ -53,7 +54,7 @@ it("loads earlier comments on request", async () => {
         : { items: [buildPostComment({ id: "2", body: "Reply 2" })], nextCursor: "next" },
   });
 
-  await fireEvent.press(await screen.findByRole("button", { name: "Show earlier comments" }));
+  await pressButton("Show earlier comments");
 
   expect(await screen.findByText("Reply 1")).toBeOnTheScreen();
 });

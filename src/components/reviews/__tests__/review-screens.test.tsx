@@ -5,6 +5,7 @@ import { ReviewEditorScreen } from "@/components/reviews/review-editor-screen";
 import { ReviewListScreen } from "@/components/reviews/review-list-screen";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildMagazine, buildReview } from "@/test/factories/breeders";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const OWN_REVIEW = { id: "review-1", stars: 4, text: "Calm and healthy.", isPublic: true };
@@ -17,7 +18,7 @@ function renderEditor(overrides: Partial<Magazine> = {}) {
 
 async function saveText(text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText("Your review"), text);
-  await fireEvent.press(screen.getByRole("button", { name: "Save review" }));
+  await pressButton("Save review");
 }
 
 describe("the editor", () => {

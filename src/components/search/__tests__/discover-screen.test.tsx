@@ -3,6 +3,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { DiscoverScreen } from "@/components/search/discover-screen";
 import { buildListingSummary } from "@/test/factories/listings";
 import type { ApiRoutes } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function renderDiscover(routes: ApiRoutes = {}) {
@@ -16,10 +17,6 @@ function renderDiscover(routes: ApiRoutes = {}) {
       ...routes,
     },
   });
-}
-
-async function pressButton(name: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("shows its own empty state for a marketplace without listings", async () => {

@@ -4,6 +4,7 @@ import type { SavedSearchDetail } from "@/api/schema";
 import { SavedSearchToggles } from "@/components/search/saved-search-toggles";
 import { SavedSearchesScreen } from "@/components/search/saved-searches-screen";
 import { createErrorResponse } from "@/test/fake-api";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const savedSearch: SavedSearchDetail = {
@@ -37,7 +38,7 @@ it("removes a search after its deletion is confirmed", async () => {
   const routes = { ...listRoute, "DELETE /saved-searches/search-1": {} };
   await renderWithProviders(<SavedSearchesScreen />, { routes });
 
-  await fireEvent.press(await screen.findByRole("button", { name: "Delete Axanthic" }));
+  await pressButton("Delete Axanthic");
 
   expect(await screen.findByText("No saved searches")).toBeOnTheScreen();
 });

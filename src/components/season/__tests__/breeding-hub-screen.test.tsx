@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { BreedingHubScreen } from "@/components/season/breeding-hub-screen";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildAnimal, buildPairing, buildPairWithClutch, preloadRecords } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const { animals, pairings } = buildPairWithClutch();
@@ -25,7 +26,7 @@ describe("after a season without clutches is selected", () => {
     const earlierPairing = buildPairing({ id: "pairing-2", season: 2024 });
     preloadRecords({ ...buildPairWithClutch(), pairings: [...pairings, earlierPairing] });
     await renderWithProviders(<BreedingHubScreen />);
-    await fireEvent.press(screen.getByRole("button", { name: /^Season/ }));
+    await pressButton(/^Season/);
     await chooseSheetAction(/^Season 2024, 1 pairing/);
   });
 

@@ -13,6 +13,7 @@ import {
   listQueuedMutations,
   preloadRecords,
 } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function preloadPair(overrides: Partial<RecordChanges> = {}): void {
@@ -36,7 +37,7 @@ it("applies the average of the same pair's eggs in an earlier season with one ta
   });
   await renderWithProviders(<NewClutchScreen pairingId="pairing-2" />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "Use 76" }));
+  await pressButton("Use 76");
 
   expect(screen.getByLabelText("Incubation days")).toHaveDisplayValue("76");
 });
@@ -45,7 +46,7 @@ it("asks for the notification permission when a clutch is added", async () => {
   preloadPair();
   const { services } = await renderWithProviders(<NewClutchScreen pairingId="pairing-1" />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "Add 2 eggs to the tray" }));
+  await pressButton("Add 2 eggs to the tray");
 
   await waitFor(() => expect(services.push.permission).toBe("granted"));
 });
@@ -59,7 +60,7 @@ it("selects the season of a new clutch, so that the lists show it", async () => 
     </>,
   );
 
-  await fireEvent.press(screen.getByRole("button", { name: "Add 2 eggs to the tray" }));
+  await pressButton("Add 2 eggs to the tray");
 
   expect(await screen.findByRole("button", { name: "Season 2025" })).toBeOnTheScreen();
 });
@@ -69,8 +70,8 @@ it("does not resend a temperature that was only rounded for display in °F", asy
   preloadPair({ clutches: [buildClutch({ laidOn: "2025-05-01", incubationTempC: 23.3 })] });
   await renderWithProviders(<EditClutchScreen clutchId="clutch-1" />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "Increase Incubation days" }));
-  await fireEvent.press(screen.getByRole("button", { name: "Save clutch" }));
+  await pressButton("Increase Incubation days");
+  await pressButton("Save clutch");
 
   await waitFor(() =>
     expect(listQueuedMutations()).toEqual([expect.objectContaining({ values: { incubationDays: 61 } })]),

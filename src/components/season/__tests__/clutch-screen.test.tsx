@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import { ClutchScreen } from "@/components/season/clutch-screen";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
 import {
@@ -9,6 +7,7 @@ import {
   listQueuedMutations,
   preloadRecords,
 } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function preloadHatchedEgg(): void {
@@ -21,7 +20,7 @@ function preloadHatchedEgg(): void {
 }
 
 async function chooseEggAction(eggName: RegExp, actionName: string): Promise<void> {
-  await fireEvent.press(await screen.findByRole("button", { name: eggName }));
+  await pressButton(eggName);
   await chooseSheetAction(actionName);
 }
 
@@ -57,7 +56,7 @@ it("says that the hatchling stays before its clutch is deleted", async () => {
   preloadHatchedEgg();
   const { services } = await renderWithProviders(<ClutchScreen clutchId="clutch-1" />);
 
-  await fireEvent.press(screen.getByRole("button", { name: "More options" }));
+  await pressButton("More options");
   await chooseSheetAction("Delete clutch");
 
   expect(services.confirmAction).toHaveBeenCalledWith(

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { queryKeyRoots } from "@/api/query-keys";
 import { NewPairingScreen } from "@/components/season/pairing-editor-screens";
 import { queryClient } from "@/state/query-cache";
 import { buildAnimal, listQueuedMutations, preloadRecords } from "@/test/factories/records";
 import { serverSpeciesList } from "@/test/factories/server-catalog";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders, type RenderOptions } from "@/test/render";
 
 /** Both parents have `species` and `morphs`. */
@@ -25,7 +26,7 @@ it("marks the lethal outcome", async () => {
 it("saves nothing if the user declines the welfare warning", async () => {
   await renderEditor("crested_gecko", ["Lilly White"], { services: { confirmAction: async () => false } });
 
-  await fireEvent.press(screen.getByRole("button", { name: "Save pairing" }));
+  await pressButton("Save pairing");
 
   expect(listQueuedMutations()).toEqual([]);
 });

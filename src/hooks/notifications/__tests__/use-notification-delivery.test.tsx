@@ -11,6 +11,7 @@ import { buildInboxEntry } from "@/test/factories/chat";
 import { buildEgg, buildPairWithClutch, preloadRecords } from "@/test/factories/records";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
 import { socketServer } from "@/test/fake-socket";
+import { pressButton } from "@/test/press-button";
 import { renderApp, renderWithProviders } from "@/test/render";
 
 const EXPECTED_HATCH = "2099-06-30";
@@ -62,7 +63,7 @@ it("registers the push token", async () => {
 it("schedules the egg reminders once the permission is granted", async () => {
   const { push } = await renderSettings("undetermined");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Allow notifications" }));
+  await pressButton("Allow notifications");
 
   expect(push.scheduledPushes.map(({ title }) => title)).toEqual(["1 egg due in 3 days", "1 egg due today"]);
 });
@@ -70,7 +71,7 @@ it("schedules the egg reminders once the permission is granted", async () => {
 it("opens the system's settings when the permission is denied", async () => {
   const { services } = await renderSettings("denied");
 
-  await fireEvent.press(screen.getByRole("button", { name: "Open Settings" }));
+  await pressButton("Open Settings");
 
   expect(services.openSystemSettings).toHaveBeenCalled();
 });
