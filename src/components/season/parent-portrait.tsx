@@ -1,11 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { PhotoImage } from "@/components/media/photo-image";
+import { AnimalPortrait } from "@/components/breeding/animal-portrait";
 import { AppText } from "@/components/ui/app-text";
-import { Icon } from "@/components/ui/icon";
-import { Scrim } from "@/components/ui/scrim";
-import { HStack, VStack } from "@/components/ui/stack";
-import { radiusScale, spacingScale } from "@/constants/layout";
+import { VStack } from "@/components/ui/stack";
+import { spacingScale } from "@/constants/layout";
 import { formatMorphList } from "@/utils/breeding/record-text";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
 import type { ParentSex } from "@/utils/season/season-index";
@@ -17,21 +15,10 @@ export interface ParentPortraitProps {
   aspectRatio?: number;
 }
 
-export function ParentPortrait({ animal, sex, aspectRatio = 1 }: ParentPortraitProps) {
-  const photo = animal?.photos[0];
-  const textColor = photo ? "photoForeground" : "foreground";
+export function ParentPortrait({ animal, sex, aspectRatio }: ParentPortraitProps) {
   return (
     <VStack gap="xs">
-      <View style={styles.frame}>
-        <PhotoImage photo={photo} style={{ aspectRatio }} />
-        {photo && <Scrim height="45%" />}
-        <HStack gap="xs" style={styles.nameLine}>
-          <AppText variant="cardTitle" color={textColor} numberOfLines={1} style={styles.name}>
-            {formatParentName(animal)}
-          </AppText>
-          <Icon name={sex} size={15} color={textColor} />
-        </HStack>
-      </View>
+      <AnimalPortrait name={formatParentName(animal)} sex={sex} photo={animal?.photos[0]} aspectRatio={aspectRatio} />
       {animal && (
         <AppText variant="caption" color="mutedForeground" numberOfLines={2} style={styles.morphs}>
           {formatMorphList(animal.morphs)}
@@ -42,8 +29,5 @@ export function ParentPortrait({ animal, sex, aspectRatio = 1 }: ParentPortraitP
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: "hidden", borderRadius: radiusScale.input },
-  nameLine: { position: "absolute", left: spacingScale.md, right: spacingScale.md, bottom: spacingScale.sm },
-  name: { flexShrink: 1, fontSize: 18, lineHeight: 24 },
   morphs: { paddingHorizontal: spacingScale.xs },
 });

@@ -1,23 +1,18 @@
 import { useController } from "react-hook-form";
-import { View } from "react-native";
 
 import { AnimalPickerSheet } from "@/components/breeding/animal-picker-sheet";
+import { PortraitChangeMark, PortraitPlaceholder } from "@/components/breeding/animal-portrait";
 import { FieldFrame } from "@/components/forms/field-frame";
 import { ParentPortrait, type ParentPortraitProps } from "@/components/season/parent-portrait";
-import { AppText } from "@/components/ui/app-text";
-import { IconCircle } from "@/components/ui/icon-circle";
 import { VStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
-import { radiusScale, spacingScale } from "@/constants/layout";
 import type { PairingFormControl } from "@/hooks/season/use-pairing-form";
-import { createStylesHook } from "@/hooks/use-color-tokens";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 import { joinWithCommas } from "@/utils/join-text";
 import { isEligiblePartner } from "@/utils/season/pairing-schema";
 
 export function PartnerField({ control, sex, animal }: ParentPortraitProps & { control: PairingFormControl }) {
-  const styles = useStyles();
   const sheet = useDisclosure();
   const {
     field: { ref, value: animalId, onChange },
@@ -32,18 +27,9 @@ export function PartnerField({ control, sex, animal }: ParentPortraitProps & { c
           {animal ? (
             <ParentPortrait animal={animal} sex={sex} />
           ) : (
-            <View style={[styles.placeholder, error && styles.invalidPlaceholder]}>
-              <IconCircle icon={sex} size={56} />
-              <AppText variant="control" color="brand" align="center">
-                {prompt}
-              </AppText>
-            </View>
+            <PortraitPlaceholder icon={sex} prompt={prompt} isInvalid={error !== undefined} />
           )}
-          {animal && (
-            <View style={styles.changeMark}>
-              <IconCircle icon="swap-horizontal" size={30} />
-            </View>
-          )}
+          {animal && <PortraitChangeMark />}
         </Touchable>
       </FieldFrame>
       <AnimalPickerSheet
@@ -57,19 +43,3 @@ export function PartnerField({ control, sex, animal }: ParentPortraitProps & { c
     </VStack>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({
-  placeholder: {
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacingScale.sm,
-    aspectRatio: 1,
-    padding: spacingScale.sm,
-    borderRadius: radiusScale.input,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
-  },
-  invalidPlaceholder: { borderColor: colors.destructive },
-  changeMark: { position: "absolute", top: spacingScale.sm, right: spacingScale.sm },
-}));
