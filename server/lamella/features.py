@@ -11,6 +11,7 @@ from lamella.chat.router import router as chat_router
 from lamella.cities.router import router as cities_router
 from lamella.editor.router import router as editor_router
 from lamella.inbreeding.router import router as inbreeding_router
+from lamella.labels.router import router as labels_router
 from lamella.listings.router import router as listings_router
 from lamella.media.router import router as media_router
 from lamella.membership.router import router as membership_router
@@ -39,6 +40,7 @@ ROUTERS = [
     reviews_router,
     breeding_router,
     inbreeding_router,
+    labels_router,
     spreadsheets_router,
     chat_router,
     blocks_router,

@@ -12,11 +12,11 @@ from lamella.core.dependencies import CurrentTransaction
 from lamella.core.errors import NotFoundError
 from lamella.core.pagination import PageParameters, PageQuery
 from lamella.core.runtime import Transaction
+from lamella.labels.service import find_public_listing
 from lamella.listings.details import load_listing_detail
 from lamella.listings.schemas import ListingDetail
 from lamella.reviews.queries import list_public_reviews
 from lamella.reviews.schemas import ReviewListParameters
-from lamella.web.labels import find_public_listing
 from lamella.web.link_previews import build_listing_preview, build_magazine_preview
 from lamella.web.pages import READ_METHODS, PageRoute, render_page
 

@@ -16,6 +16,7 @@ PUBLIC_OPERATIONS = {
     "POST /auth/codes",
     "POST /auth/code-sign-in",
     "GET /listings/{id}",
+    "GET /labels/{id}",
     "GET /breeders/{slug}",
     "GET /breeders/{slug}/listings",
     "GET /breeders/{slug}/reviews",
