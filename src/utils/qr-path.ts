@@ -16,10 +16,13 @@ export function createQrPath(text: string, quietZone = STANDARD_QUIET_ZONE): QrP
   code.addData(text);
   code.make();
   const indexes = Array.from({ length: code.getModuleCount() }, (_, index) => index);
-  const squares = indexes.flatMap((row) =>
-    indexes
-      .filter((column) => code.isDark(row, column))
-      .map((column) => `M${column + quietZone} ${row + quietZone}h1v1h-1z`),
-  );
-  return { size: indexes.length + 2 * quietZone, pathData: squares.join("") };
+  // One rectangle for each run of dark modules, which halves the size of a document of labels.
+  const rectangles = indexes.flatMap((row) => {
+    const bits = indexes.map((column) => Number(code.isDark(row, column))).join("");
+    return [...bits.matchAll(/1+/g)].map((run) => {
+      const width = run[0].length;
+      return `M${run.index + quietZone} ${row + quietZone}h${width}v1h-${width}z`;
+    });
+  });
+  return { size: indexes.length + 2 * quietZone, pathData: rectangles.join("") };
 }

@@ -24,8 +24,8 @@ interface AnimalChoicesProps {
   isMultiple?: boolean;
   /** Says why no animal is eligible. */
   emptyMessage?: string;
-  /** Further choices above the animals. */
-  renderHeader?: (query: string) => ReactNode;
+  /** Further choices above the animals that match `query`. */
+  renderHeader?: (query: string, matches: LocalAnimal[]) => ReactNode;
 }
 
 type AnimalPickerSheetProps = AnimalChoicesProps & SheetState & { title: string };
@@ -51,6 +51,7 @@ function AnimalChoices(props: AnimalChoicesProps) {
   const { animals } = useBreedingRecords();
   const [query, setQuery] = useState("");
   const eligibleAnimals = orderAnimals(animals.values(), "name").filter((animal) => isEligible?.(animal) ?? true);
+  const matches = filterAnimalsByQuery(eligibleAnimals, query);
   const emptyText =
     eligibleAnimals.length > 0
       ? { title: t("breeding.picker.noMatchTitle"), message: t("breeding.picker.noMatchMessage") }
@@ -62,9 +63,9 @@ function AnimalChoices(props: AnimalChoicesProps) {
         <SearchField placeholder={t("breeding.searchPlaceholder")} value={query} onChangeText={setQuery} />
       </View>
       <RecyclingList
-        items={filterAnimalsByQuery(eligibleAnimals, query)}
+        items={matches}
         getKey={(animal) => animal.id}
-        header={renderHeader?.(query.trim())}
+        header={renderHeader?.(query.trim(), matches)}
         renderItem={(animal) => (
           <AnimalRow
             animal={animal}

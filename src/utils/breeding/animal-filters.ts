@@ -12,7 +12,7 @@ export interface AnimalFilters {
 export const NO_ANIMAL_FILTERS: AnimalFilters = { query: "", sex: null, hatchlingSeason: null };
 
 /** A bought animal has a season too, but its dam is not in the collection. */
-function isHatchlingOfSeason(animal: LocalAnimal, season: number): boolean {
+export function isHatchlingOfSeason(animal: LocalAnimal, season: number): boolean {
   return animal.season === season && animal.damId !== null;
 }
 
