@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { SelectionMark } from "@/components/breeding/selection-mark";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { SelectionBar } from "@/components/labels/selection-bar";
 import { EggIllustration } from "@/components/season/egg-illustration";
 import { AppText } from "@/components/ui/app-text";

@@ -1,6 +1,6 @@
 import Svg, { Rect } from "react-native-svg";
 
-import { SelectionMark } from "@/components/breeding/selection-mark";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { ContentSection } from "@/components/ui/content-section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useStore } from "zustand";
 
 import { useAccount } from "@/hooks/accounts/use-account";
-import { getLabelPaperStore } from "@/state/label-paper-store";
+import { getLabelPaperStore } from "@/state/labels/label-paper-store";
 import { PAPERS, type Paper, type PaperId } from "@/utils/labels/papers";
 
 export interface PaperSettings {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { LabelsScreen } from "@/components/labels/labels-screen";
 import type { LabelIdsByKind } from "@/hooks/labels/use-label-selection";
-import { getLabelPaperStore } from "@/state/label-paper-store";
+import { getLabelPaperStore } from "@/state/labels/label-paper-store";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildPairWithClutch, preloadRecords } from "@/test/factories/records";
 import { renderWithProviders } from "@/test/render";
