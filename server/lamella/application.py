@@ -12,7 +12,7 @@ from starlette.middleware.gzip import GZipMiddleware
 
 from lamella.chat.socket_documentation import socket_events
 from lamella.chat.socket_handlers import register_socket_handlers
-from lamella.core.body_limit import MAX_JSON_BYTES, MEGABYTE, BodyLimitMiddleware
+from lamella.core.body_limit import MAX_JSON_BYTES, BodyLimitMiddleware
 from lamella.core.error_handlers import register_error_handlers
 from lamella.core.errors import ErrorBody
 from lamella.core.jobs import run_scheduler
@@ -23,12 +23,13 @@ from lamella.core.settings import Settings
 from lamella.features import JOBS, ROUTERS
 from lamella.media.service import MAX_UPLOAD_BYTES
 from lamella.media.static_files import ImmutableStaticFiles
+from lamella.spreadsheets.table import MAX_SPREADSHEET_BYTES
 
 # Each limit is the size of the file plus room for the other form fields.
 MAX_BODY_BYTES_BY_PREFIX = {
     "/media": MAX_UPLOAD_BYTES + MAX_JSON_BYTES,
     "/editor": MAX_UPLOAD_BYTES + MAX_JSON_BYTES,
-    "/imports": 5 * MEGABYTE + MAX_JSON_BYTES,
+    "/imports": MAX_SPREADSHEET_BYTES + MAX_JSON_BYTES,
 }
 
 

@@ -33,7 +33,8 @@ def build_animal(edit: RecordEdit, *, animal_id: UUID, values: AnimalValues) -> 
 
 def add_animals(edit: RecordEdit, *, animals: list[Animal]) -> list[Animal]:
     """Store all of `animals` or none, with a constant number of queries. They can be each other's parents."""
-    check_animal_limit(edit, added_count=sum(animal.status == AnimalStatus.ACTIVE for animal in animals))
+    active_count = sum(animal.status == AnimalStatus.ACTIVE and not animal.is_deleted for animal in animals)
+    check_animal_limit(edit, added_count=active_count)
     lineage.check_new_parents(edit, animals)
     for animal in animals:
         edit.add_record(animal)

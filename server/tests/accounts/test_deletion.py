@@ -17,6 +17,7 @@ from tests.support.posts import create_comment, create_post, get_post, send_repo
 from tests.support.records import create_clutch, create_pairing
 from tests.support.responses import get_error
 from tests.support.reviews import list_reviews, write_review
+from tests.support.spreadsheets import import_sheet
 from tests.support.users import create_breeder, create_keeper
 
 MARKER = "quokka"
@@ -50,6 +51,7 @@ def use_account_features(client, user):
 
 def use_breeding_features(user):
     create_clutch(user, pairingId=create_pairing(user, notes=MARKER)["id"])
+    import_sheet(user, f"ID,Species\n{MARKER},Crested")
     send_egg_reminders(user.app.state.runtime)
 
 
