@@ -14,5 +14,6 @@ export const queryKeyRoots = {
   posts: ["posts"],
   reviews: ["reviews"],
   savedSearches: ["savedSearches"],
+  spreadsheets: ["spreadsheets"],
   uploads: ["uploads"],
 } as const;

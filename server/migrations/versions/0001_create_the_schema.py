@@ -155,6 +155,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_animal_sire_id"), "animal", ["sire_id"], unique=False)
     op.create_table(
+        "animal_source",
+        sa.Column("owner_id", database.BinaryUuid(length=16), nullable=False),
+        sa.Column("source_id", sa.String(length=80, collation="utf8mb4_bin"), nullable=False),
+        sa.Column("animal_id", database.BinaryUuid(length=16), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["user.id"], name=op.f("fk_animal_source_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("owner_id", "source_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_unicode_520_ci",
+    )
+    op.create_table(
         "auth_session",
         sa.Column("id", database.BinaryUuid(length=16), nullable=False),
         sa.Column("user_id", database.BinaryUuid(length=16), nullable=False),

@@ -12,13 +12,16 @@ import { isQuotaKind, type MembershipReason } from "@/utils/membership/tier-limi
 
 interface TierLimitMessageProps {
   reason: MembershipReason;
+  /** Replaces the words for `reason`. */
+  description?: { title: string; text: string };
   /** Replaces the navigation, for a sheet that must close first. */
   onOpenMembership?: () => void;
 }
 
 /** A card with the limit that blocks an action, the current usage and the way to Membership. */
-export function TierLimitMessage({ reason, onOpenMembership }: TierLimitMessageProps) {
-  const { title, text } = describeMembershipReason(reason, useAccount());
+export function TierLimitMessage({ reason, description, onOpenMembership }: TierLimitMessageProps) {
+  const account = useAccount();
+  const { title, text } = description ?? describeMembershipReason(reason, account);
   return (
     <Card>
       <VStack gap="lg">
