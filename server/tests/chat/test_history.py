@@ -45,6 +45,12 @@ def test_history_is_paged_newest_first(keeper, breeder):
     assert list_message_texts(breeder, keeper, limit=2) == ["e", "d", "c", "b", "a"]
 
 
+def test_chats_list_omits_chat_of_other_users(client, keeper, breeder):
+    create_message(keeper, breeder)
+
+    assert create_keeper(client).get("/chats").json()["items"] == []
+
+
 def test_non_member_reads_no_history(client, keeper, breeder):
     create_message(keeper, breeder)
 

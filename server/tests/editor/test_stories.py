@@ -3,7 +3,8 @@ from datetime import timedelta
 import pytest
 
 from tests.support.editor_tool import open_editor_tool
-from tests.support.posts import create_editor, create_post, get_story, hide_item, list_field, send_report
+from tests.support.photos import upload_photo
+from tests.support.posts import create_editor, create_post, get_story, hide_item, list_field, send_post, send_report
 from tests.support.responses import get_error
 
 
@@ -26,6 +27,18 @@ def test_draft_is_not_readable_by_id(keeper, editor_tool, path):
     draft_id = editor_tool.save_story(intent="save_draft")
 
     assert get_error(keeper.get(path.format(draft_id))) == (404, "post_not_found")
+
+
+def test_draft_is_not_deletable_as_lounge_post(keeper, editor_tool):
+    draft_id = editor_tool.save_story(intent="save_draft")
+
+    assert get_error(keeper.delete(f"/posts/{draft_id}")) == (404, "post_not_found")
+
+
+def test_lounge_post_cannot_take_id_of_draft(keeper, editor_tool):
+    draft_id = editor_tool.save_story(intent="save_draft")
+
+    assert get_error(send_post(keeper, id=str(draft_id))) == (409, "id_taken")
 
 
 def test_draft_is_not_reportable(keeper, editor_tool):
@@ -96,6 +109,12 @@ def test_breeder_news_omits_hidden_breeder(keeper, breeder, editor, editor_tool)
     hide_item(editor, "user", breeder.user_id)
 
     assert get_story(keeper, story_id)["featuredBreeder"] is None
+
+
+def test_cover_cannot_be_upload_of_another_user(keeper, editor_tool):
+    response = editor_tool.submit_story(cover_url=upload_photo(keeper)["url"])
+
+    assert "This cover is no longer available." in response.text
 
 
 def test_save_by_another_editor_keeps_cover(client, keeper, editor_tool):
