@@ -65,5 +65,4 @@ def require_auth_session(token: BearerToken, _user: CurrentUser, transaction: Cu
 CurrentAuthSession = Annotated[AuthSession, Depends(require_auth_session)]
 OptionalUser = Annotated[User | None, Depends(find_user)]
 CurrentBreeder = Annotated[User, Depends(require_breeder)]
-CurrentEditor = Annotated[User, Depends(require_editor)]
 AuthenticatedUserId = Annotated[UUID, Depends(require_user_id)]

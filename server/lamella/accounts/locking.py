@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
@@ -12,4 +13,12 @@ def lock_user(session: Session, *, user_id: UUID) -> User:
     user = session.get(User, user_id, with_for_update=True, populate_existing=True)
     if user is None:
         raise NotFoundError("user_not_found", f"user_id={user_id} does not exist")
+    return user
+
+
+def lock_user_by_email(session: Session, *, email: str) -> User:
+    """Like `lock_user`, for an address as an operator typed it."""
+    user = session.scalar(select(User).where(User.email == email.strip().lower()).with_for_update())
+    if user is None:
+        raise NotFoundError("user_not_found", f"email={email} has no account")
     return user

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, ForeignKey, Index, String, Text
+from sqlalchemy import JSON, BigInteger, ForeignKey, Index, String, Text, func
 from sqlalchemy.dialects.mysql import MEDIUMTEXT
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -62,6 +62,11 @@ class User(Base):
     @property
     def public_name(self) -> str:
         return self.shop_name if self.is_breeder and self.shop_name else self.display_name
+
+
+# The SQL forms of `has_public_shop`, and of a breeder's `public_name`.
+HAS_PUBLIC_SHOP = User.is_breeder & ~User.hidden
+BREEDER_NAME = func.coalesce(User.shop_name, User.display_name)
 
 
 class AuthSession(Base):

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import RowMapping, bindparam, false, func, select
 
-from lamella.accounts.models import User
+from lamella.accounts.models import BREEDER_NAME, User
 from lamella.core.runtime import Transaction
 from lamella.core.schemas import ApiModel
 from lamella.listings.models import Listing, ListingStatus
@@ -35,7 +35,7 @@ _AVAILABLE_COUNT = select(func.count()).where(Listing.breeder_id == User.id, IS_
 SUMMARIES_BY_IDS = (
     select(
         User.id,
-        func.coalesce(User.shop_name, User.display_name).label("name"),
+        BREEDER_NAME.label("name"),
         User.slug,
         User.city,
         User.avatar,

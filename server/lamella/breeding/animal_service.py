@@ -70,7 +70,14 @@ def set_animal_status(transaction: Transaction, *, animal: Animal, status: Anima
     edit = begin_edit(transaction, owner_id=animal.owner_id)
     # The caller may have loaded `animal` before the lock.
     edit.session.refresh(animal)
-    patch_animal(edit, animal_id=animal.id, values=AnimalUpdate(status=status, updated_at=edit.edited_at))
+    if status == animal.status:
+        return
+    changes = {"status": status}
+    _check_tier(edit, changes=changes)
+    # Applied also if the claim loses to an edit with a later time, because the caller's own change is already made.
+    edit.claim_fields(animal, changes)
+    edit.apply_changes(animal, changes)
+    edit.session.flush()
 
 
 def _normalize_fields(edit: RecordEdit, values: Mapping[str, Any]) -> dict[str, Any]:

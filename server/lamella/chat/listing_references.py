@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from lamella.accounts.models import User
+from lamella.accounts.models import HAS_PUBLIC_SHOP, User
 from lamella.breeding.models import Animal
 from lamella.chat.models import Conversation
 from lamella.chat.schemas import ListingReference
@@ -19,7 +19,7 @@ _PUBLIC_LISTING_IDS = (
     .join(User, User.id == Listing.breeder_id)
     .join(Animal, Animal.id == Listing.animal_id)
     .where(Listing.status != ListingStatus.WITHDRAWN, ~Listing.hidden, ~Animal.is_deleted)
-    .where(User.is_breeder, ~User.hidden)
+    .where(HAS_PUBLIC_SHOP)
 )
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from lamella.accounts.dependencies import CurrentUser
-from lamella.chat import history_service
+from lamella.chat import chat_list_service, history_service
 from lamella.chat.schemas import ChatMessage, ChatSummary, ChatThread, UnreadChats
 from lamella.core.dependencies import CurrentTransaction
 from lamella.core.pagination import Page, PageQuery
@@ -16,12 +16,12 @@ PeerId = Annotated[UUID, Path(alias="peerId")]
 
 @router.get("/chats")
 def list_chats(page: PageQuery, user: CurrentUser, transaction: CurrentTransaction) -> Page[ChatSummary]:
-    return history_service.list_chats(transaction, user_id=user.id, page=page)
+    return chat_list_service.list_chats(transaction, user_id=user.id, page=page)
 
 
 @router.get("/me/unread-chats")
 def get_unread_chats(user: CurrentUser, transaction: CurrentTransaction) -> UnreadChats:
-    return UnreadChats(chat_count=history_service.count_unread_chats(transaction.session, user_id=user.id))
+    return UnreadChats(chat_count=chat_list_service.count_unread_chats(transaction.session, user_id=user.id))
 
 
 @router.get("/chats/{peerId}")

@@ -2,13 +2,15 @@ from datetime import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import model_validator
+from pydantic import Field, model_validator
 
 from lamella.accounts.user_summary import UserSummary
 from lamella.core.errors import ErrorBody
 from lamella.core.schemas import ApiModel, MessageText
 from lamella.listings.cards import ListingSummary
 from lamella.media.schemas import Photo, PhotoUrl
+
+MAX_TOKEN_LENGTH = 1_000
 
 
 class ListingReference(ApiModel):
@@ -55,7 +57,7 @@ class UnreadChats(ApiModel):
 
 
 class SocketCredentials(ApiModel):
-    token: str
+    token: str = Field(max_length=MAX_TOKEN_LENGTH)
 
 
 class MessageCreate(ApiModel):

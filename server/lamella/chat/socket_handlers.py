@@ -14,7 +14,7 @@ from lamella.accounts.models import User
 from lamella.accounts.tokens import authenticate_token
 from lamella.chat import connection_service, service
 from lamella.chat.schemas import MessageCreate, ReadMarkerUpdate, SocketCredentials, SocketRefusal
-from lamella.core.errors import ApiError, InvalidInputError, ServiceUnavailableError, UnauthorizedError
+from lamella.core.errors import ApiError, DatabaseUnavailableError, InvalidInputError, UnauthorizedError
 from lamella.core.realtime import get_user_room
 from lamella.core.runtime import Runtime, Transaction
 from lamella.core.schemas import ApiModel
@@ -42,7 +42,7 @@ def register_socket_handlers(runtime: Runtime) -> None:
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
         # An error would skip Socket.IO's own cleanup. A row that stays is removed when its session ends.
-        with suppress(ServiceUnavailableError):
+        with suppress(DatabaseUnavailableError):
             await _run_transaction(
                 runtime,
                 lambda transaction: connection_service.unregister_socket(transaction.session, socket_id=socket_id),
@@ -86,9 +86,7 @@ async def _run_transaction(
             return await run_in_threadpool(function, transaction)
     except DBAPIError as error:
         logger.error("Database error in a socket event: %s", error)
-        raise ServiceUnavailableError(
-            "database_unavailable", "The database did not complete the transaction"
-        ) from error
+        raise DatabaseUnavailableError from error
 
 
 def _parse_token(auth: object) -> str:

@@ -6,10 +6,10 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import InterfaceError, OperationalError
+from sqlalchemy.exc import DBAPIError
 from starlette.exceptions import HTTPException
 
-from lamella.core.errors import ApiError, ErrorBody
+from lamella.core.errors import ApiError, DatabaseUnavailableError, ErrorBody
 
 logger = logging.getLogger(__name__)
 
@@ -41,9 +41,8 @@ def register_error_handlers(app: FastAPI) -> None:
         response.headers.update(error.headers or {})
         return response
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(InterfaceError)
-    async def handle_database_error(request: Request, error: Exception) -> JSONResponse:
+    # An outage, a deadlock, or a reference to a row that a concurrent request deleted. A retry resolves each.
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
         logger.error("Database error in %s %s: %s", request.method, request.url.path, error)
-        body = ErrorBody(code="database_unavailable", message="The database did not complete the transaction")
-        return create_error_response(503, body)
+        return await handle_api_error(request, DatabaseUnavailableError())

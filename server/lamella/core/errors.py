@@ -54,3 +54,8 @@ class RateLimitError(ApiError):
 
 class ServiceUnavailableError(ApiError):
     status_code = 503
+
+
+class DatabaseUnavailableError(ServiceUnavailableError):
+    def __init__(self) -> None:
+        super().__init__("database_unavailable", "The database did not complete the transaction")

@@ -5,9 +5,9 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 
-from lamella.accounts.models import User
+from lamella.accounts.models import BREEDER_NAME, User
 from lamella.breeding.models import Animal, Sex
 from lamella.core.runtime import Transaction
 from lamella.core.schemas import ApiModel
@@ -47,7 +47,7 @@ _CARDS_BY_IDS = (
         Animal.sex,
         Animal.hatch_date,
         Animal.photos,
-        func.coalesce(User.shop_name, User.display_name).label("breeder_name"),
+        BREEDER_NAME.label("breeder_name"),
         User.slug.label("breeder_slug"),
     )
     .join(Animal, Animal.id == Listing.animal_id)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from lamella.accounts.models import User
+from lamella.accounts.models import HAS_PUBLIC_SHOP, User
 from lamella.breeders.summaries import load_breeder_summaries
 from lamella.breeding.models import Animal
 from lamella.core.errors import GoneError, NotFoundError
@@ -49,7 +49,7 @@ def _load_visible_listing(
         select(Listing, Animal, User)
         .join(Animal, Animal.id == Listing.animal_id)
         .join(User, User.id == Listing.breeder_id)
-        .where(Listing.id == listing_id, ~Listing.hidden, is_owner | (User.is_breeder & ~User.hidden))
+        .where(Listing.id == listing_id, ~Listing.hidden, is_owner | HAS_PUBLIC_SHOP)
     ).one_or_none()
     if row is None:
         raise NotFoundError("listing_not_found", f"listing_id={listing_id} does not exist or is not public")

@@ -44,7 +44,7 @@ def load_lineage(transaction: Transaction, *, animal: Animal) -> tuple[ListingPa
 
 
 def _load_parents(session: Session, *, owner_id: UUID, animals: Collection[Animal]) -> dict[UUID | None, Animal]:
-    parent_ids = {parent_id for animal in animals for parent_id in (animal.sire_id, animal.dam_id) if parent_id}
+    parent_ids = {parent_id for animal in animals for parent_id in animal.parent_ids}
     if not parent_ids:
         return {}
     parents = session.scalars(select(Animal).where(Animal.id.in_(parent_ids), Animal.owner_id == owner_id))

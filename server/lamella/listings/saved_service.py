@@ -6,7 +6,7 @@ from sqlalchemy import and_, delete, select
 from sqlalchemy.orm import Session
 
 from lamella.accounts.locking import lock_user
-from lamella.accounts.models import User
+from lamella.accounts.models import HAS_PUBLIC_SHOP, User
 from lamella.core.errors import ConflictError, NotFoundError
 from lamella.core.pagination import Page, PageParameters, select_newest_page, split_page
 from lamella.core.runtime import Transaction
@@ -17,7 +17,7 @@ from lamella.listings.schemas import SavedListingEntry
 # Bounds the id list that the app loads whole to draw the hearts.
 MAX_SAVED_LISTING_COUNT = 1_000
 
-_IS_PUBLIC = and_(~Listing.hidden, User.is_breeder, ~User.hidden)
+_IS_PUBLIC = and_(~Listing.hidden, HAS_PUBLIC_SHOP)
 _PUBLIC_SAVED_LISTINGS = (
     select(SavedListing.listing_id, SavedListing.id, Listing.status)
     .join(Listing, Listing.id == SavedListing.listing_id)

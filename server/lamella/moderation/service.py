@@ -4,7 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from lamella.accounts.models import User
+from lamella.accounts.locking import lock_user_by_email
 from lamella.core.errors import ConflictError, InvalidInputError, NotFoundError
 from lamella.core.runtime import Transaction
 from lamella.moderation.models import CaseStatus, ModerationCase, Report
@@ -55,9 +55,7 @@ def set_case_status(transaction: Transaction, *, case: ModerationCase, status: C
 
 def grant_editor(session: Session, *, email: str) -> None:
     """Make the account of `email` an editor. Sign-up by password does not prove an address, so it must be verified."""
-    user = session.scalar(select(User).where(User.email == email.strip().lower()))
-    if user is None:
-        raise NotFoundError("user_not_found", f"email={email} has no account")
+    user = lock_user_by_email(session, email=email)
     if not user.is_email_verified:
         raise ConflictError("email_not_verified", f"email={email} is not verified; sign in once with a one-time code")
     user.is_editor = True

@@ -11,15 +11,17 @@ from lamella.core.pagination import Page, PageParameters, split_page
 from lamella.core.runtime import Transaction
 from lamella.core.time_pagination import select_latest_page
 from lamella.notifications.entries import build_inbox_entry
-from lamella.notifications.models import INBOX_INDEX, Notification
+from lamella.notifications.models import INBOX_INDEX, Notification, NotificationKind
 from lamella.notifications.schemas import InboxEntry
 
 _IS_UNREAD = Notification.is_read == false()
 _IS_ACTOR_BLOCKED = exists().where(Block.blocker_id == Notification.user_id, Block.blocked_id == Notification.actor_id)
+# Turning the breeder role off hides the listings, and the entry would name the person in place of the shop.
+_IS_ALERT_OF_FORMER_BREEDER = and_(Notification.kind == NotificationKind.SAVED_SEARCH, ~User.is_breeder)
 _VISIBLE_NOTIFICATIONS = (
     select(Notification, User)
     .outerjoin(User, User.id == Notification.actor_id)
-    .where(or_(Notification.actor_id.is_(None), and_(~User.hidden, ~_IS_ACTOR_BLOCKED)))
+    .where(or_(Notification.actor_id.is_(None), and_(~User.hidden, ~_IS_ACTOR_BLOCKED, ~_IS_ALERT_OF_FORMER_BREEDER)))
     .options(load_only(*USER_SUMMARY_COLUMNS))
 )
 

@@ -2,8 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from lamella.accounts.dependencies import BearerToken, CurrentUser
-from lamella.accounts.tokens import decode_auth_session_id
+from lamella.accounts.dependencies import CurrentAuthSession, CurrentUser
 from lamella.core.dependencies import CurrentTransaction
 from lamella.core.pagination import Page, PageQuery
 from lamella.notifications import inbox_service, prefs_service
@@ -53,9 +52,8 @@ def update_notification_toggles(
 
 @router.put("/me/push-token", status_code=204)
 def register_push_token(
-    body: PushRegistration, user: CurrentUser, token: BearerToken, transaction: CurrentTransaction
+    body: PushRegistration, auth_session: CurrentAuthSession, transaction: CurrentTransaction
 ) -> None:
-    auth_session_id = decode_auth_session_id(transaction.runtime.settings, token=token)
     prefs_service.register_push_token(
-        transaction.session, user_id=user.id, auth_session_id=auth_session_id, push_token=body.push_token
+        transaction.session, user_id=auth_session.user_id, auth_session_id=auth_session.id, push_token=body.push_token
     )

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import aliased, defer, load_only
 
-from lamella.accounts.models import User
+from lamella.accounts.models import HAS_PUBLIC_SHOP, User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
 from lamella.core.pagination import Page, split_page
 from lamella.core.runtime import Transaction
@@ -20,7 +20,7 @@ _STORIES_WITH_BREEDER = (
     select(Post, User)
     .prefix_with("STRAIGHT_JOIN")
     .outerjoin_from(Post, _Author, (_Author.id == Post.author_id) & ~_Author.hidden)
-    .outerjoin(User, (User.id == Post.featured_breeder_id) & User.is_breeder & ~User.hidden)
+    .outerjoin(User, (User.id == Post.featured_breeder_id) & HAS_PUBLIC_SHOP)
     .where(Post.kind != PostKind.LOUNGE, ~Post.is_draft)
     .options(load_only(*USER_SUMMARY_COLUMNS))
 )

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
-from lamella.accounts.models import User
+from lamella.accounts.models import BREEDER_NAME, HAS_PUBLIC_SHOP, User
 from lamella.breeding.models import Animal
 from lamella.core.runtime import Transaction
 from lamella.listings.models import Listing, ListingStatus
@@ -29,7 +29,7 @@ _VISIBLE_DOCUMENTS = (
     select(
         Listing.id.label("listing_id"),
         Listing.breeder_id,
-        func.coalesce(User.shop_name, User.display_name).label("breeder_name"),
+        BREEDER_NAME.label("breeder_name"),
         Animal.species,
         Animal.morphs,
         Animal.sex,
@@ -39,7 +39,7 @@ _VISIBLE_DOCUMENTS = (
     )
     .join(Animal, Animal.id == Listing.animal_id)
     .join(User, User.id == Listing.breeder_id)
-    .where(Listing.status == ListingStatus.AVAILABLE, ~Listing.hidden, User.is_breeder, ~User.hidden)
+    .where(Listing.status == ListingStatus.AVAILABLE, ~Listing.hidden, HAS_PUBLIC_SHOP)
 )
 
 

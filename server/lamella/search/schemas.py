@@ -4,11 +4,12 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from lamella.breeding.models import Sex
 from lamella.core.pagination import MAX_PAGE_SIZE, PageParameters
 from lamella.core.schemas import MAX_NAME_LENGTH, ApiModel, Name
+from lamella.listings.prices import CurrencyCode
 from lamella.media.schemas import Photo
 
 MAX_MORPH_COUNT = 20
@@ -17,8 +18,10 @@ DEFAULT_MORPH_COUNT_LIMIT = 8
 
 QueryText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH)]
 AgeMonths = Annotated[int, Field(ge=0, le=MAX_AGE_MONTHS)]
-PriceBound = Annotated[Decimal, Field(ge=0, max_digits=15, decimal_places=3)]
-CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
+# Zero passes the digit limits with any exponent, and the database driver would write out every digit of 0e-999999999.
+PriceBound = Annotated[
+    Decimal, Field(ge=0, max_digits=15, decimal_places=3), AfterValidator(lambda price: price or Decimal(0))
+]
 
 
 class MorphMatch(StrEnum):

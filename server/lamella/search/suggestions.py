@@ -61,6 +61,8 @@ def _find_catalog_morphs(query: str) -> list[MorphSuggestion]:
 
 
 def _find_custom_morphs(session: Session, *, prefix: str) -> list[MorphSuggestion]:
+    if not prefix:
+        return []
     statement = select(SearchName.name).where(SearchName.suffix.like(f"{prefix}%"), SearchName.kind == NameKind.MORPH)
     names = session.scalars(statement.distinct().limit(MAX_MORPH_COUNT))
     names_by_key = {build_key(name): name for name in names}

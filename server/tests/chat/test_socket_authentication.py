@@ -6,7 +6,7 @@ from tests.support.sockets import get_refusal
 from tests.support.users import PASSWORD
 
 
-@pytest.mark.parametrize("token", [None, "not-a-token", 42])
+@pytest.mark.parametrize("token", [None, "not-a-token", 42, "\ud800"])
 def test_handshake_refuses_missing_or_malformed_token(open_socket, token):
     assert get_refusal(open_socket(token).refusal) == (401, "invalid_token")
 

@@ -1,3 +1,5 @@
+from sqlalchemy import event
+
 from tests.support.concurrency import map_concurrently
 from tests.support.responses import get_error
 
@@ -24,3 +26,15 @@ def test_requests_beyond_the_pool_size_succeed(keeper):
     status_codes = map_concurrently(lambda _: keeper.get("/me").status_code, range(100))
 
     assert set(status_codes) == {200}
+
+
+def test_reference_to_a_concurrently_deleted_user_gets_a_retryable_error(runtime, keeper, breeder, request):
+    def delete_breeder_before_insert(_connection, _cursor, statement, *_arguments):
+        if statement.startswith("INSERT INTO block"):
+            breeder.delete("/me").raise_for_status()
+
+    listener = (runtime.engine, "before_cursor_execute", delete_breeder_before_insert)
+    event.listen(*listener)
+    request.addfinalizer(lambda: event.remove(*listener))
+
+    assert get_error(keeper.put(f"/blocked-users/{breeder.user_id}")) == (503, "database_unavailable")

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 import pytest
@@ -37,6 +38,15 @@ def test_only_a_sale_marks_the_animal_sold(breeder, status, expected):
     listing = create_listing(breeder, status=status)
 
     assert get_record(breeder, "animals", listing["animalId"])["status"] == expected
+
+
+def test_sale_marks_the_animal_sold_after_an_edit_on_a_server_with_a_faster_clock(breeder, clock):
+    listing = create_listing(breeder)
+    clock.advance_time(timedelta(seconds=-1))
+
+    update_listing(breeder, listing, status="sold")
+
+    assert get_record(breeder, "animals", listing["animalId"])["status"] == "sold"
 
 
 def test_repeated_sale_succeeds(breeder):

@@ -1,16 +1,14 @@
 """Each kind of item contains MARKER, and each test looks for it at every path that shows the item to the keeper."""
 
 from dataclasses import dataclass
-from uuid import UUID, uuid4
 
 import pytest
 
-from lamella.accounts.models import User
-from lamella.chat.schemas import MessageCreate
-from lamella.chat.service import send_message
+from tests.support.chats import create_message
 from tests.support.listings import create_listing
 from tests.support.posts import create_comment, create_post, get_post, hide_item, send_post, send_report
 from tests.support.responses import get_error
+from tests.support.reviews import write_review
 from tests.support.users import create_breeder, create_keeper
 
 MARKER = "Marker"
@@ -38,9 +36,8 @@ def comment(keeper, breeder):
 
 @pytest.fixture
 def review(client, breeder):
-    author = create_keeper(client)
-    response = author.put(f"/breeders/{breeder.slug}/review", json={"stars": 1, "text": f"{MARKER} in a review"})
-    return Item("review", response.json()["id"], [f"/breeders/{breeder.slug}/reviews", f"/b/{breeder.slug}"])
+    review_id = write_review(create_keeper(client), breeder, text=f"{MARKER} in a review")["id"]
+    return Item("review", review_id, [f"/breeders/{breeder.slug}/reviews", f"/b/{breeder.slug}"])
 
 
 @pytest.fixture
@@ -51,11 +48,9 @@ def listing(breeder):
 
 
 @pytest.fixture
-def message(keeper, breeder, runtime):
-    values = MessageCreate(id=uuid4(), recipient_id=keeper.user_id, text=MARKER)
-    with runtime.open_transaction() as transaction:
-        send_message(transaction, transaction.session.get(User, UUID(breeder.user_id)), values)
-    return Item("message", str(values.id), ["/chats", f"/chats/{breeder.user_id}/messages"])
+def message(keeper, breeder):
+    message_id = create_message(breeder, keeper, MARKER)["id"]
+    return Item("message", message_id, ["/chats", f"/chats/{breeder.user_id}/messages"])
 
 
 @pytest.fixture
@@ -111,7 +106,7 @@ def test_hidden_comment_is_not_counted(keeper, editor):
 
 
 def test_review_of_hidden_user_is_not_counted(keeper, breeder, editor):
-    keeper.put(f"/breeders/{breeder.slug}/review", json={"stars": 1, "text": "Never again."}).raise_for_status()
+    write_review(keeper, breeder)
 
     hide_item(editor, "user", keeper.user_id)
 

@@ -1,5 +1,8 @@
+from tests.support.breeders import update_shop
 from tests.support.chats import create_message
+from tests.support.listings import create_listing
 from tests.support.responses import collect_pages
+from tests.support.search import collect_alerted_ids, save_search
 from tests.support.users import create_keeper
 
 
@@ -58,7 +61,21 @@ def test_reading_all_entries_clears_status(keeper, breeder):
     assert breeder.get("/notifications/status").json() == {"hasUnread": False}
 
 
-def test_user_cannot_read_entry_of_another(keeper, breeder):
+def test_inbox_omits_entries_of_another_user(client, keeper, breeder):
+    create_message(keeper, breeder)
+
+    assert list_entries(create_keeper(client)) == []
+
+
+def test_reading_all_entries_leaves_those_of_another_user(keeper, breeder):
+    create_message(keeper, breeder)
+
+    keeper.post("/notifications/read").raise_for_status()
+
+    assert list_entries(breeder)[0]["isRead"] is False
+
+
+def test_user_cannot_mark_entry_of_another_read(keeper, breeder):
     create_message(keeper, breeder)
 
     keeper.post(f"/notifications/{list_entries(breeder)[0]['id']}/read")
@@ -80,3 +97,13 @@ def test_entries_are_deleted_with_their_actor(keeper, breeder):
     keeper.delete("/me")
 
     assert list_entries(breeder) == []
+
+
+def test_listing_alert_is_left_out_while_breeder_role_is_off(keeper, breeder):
+    save_search(keeper)
+    listing = create_listing(breeder)
+    assert collect_alerted_ids(keeper) == [listing["id"]]
+
+    update_shop(breeder, isBreeder=False)
+
+    assert list_entries(keeper) == []

@@ -37,3 +37,9 @@ def test_morph_query_offers_morph_without_listings(keeper):
 
 def test_morph_query_omits_morphs_of_other_species(keeper):
     assert get_morph_counts(keeper, morphQuery="eclipse", species="crested_gecko") == []
+
+
+def test_morph_query_without_letters_finds_nothing(keeper, breeder):
+    create_listing(breeder, morphs=["Starlight"])
+
+    assert get_morph_counts(keeper, morphQuery="%") == []

@@ -116,6 +116,12 @@ def test_search_rejects_value_out_of_range(keeper, parameters):
     assert get_error(keeper.get("/listings", params=parameters)) == (422, "invalid_input")
 
 
+def test_price_filter_accepts_zero_with_huge_exponent(keeper, breeder):
+    create_listing(breeder, name="Juniper")
+
+    assert search_names(keeper, minPrice="0e-100000000") == ["Juniper"]
+
+
 def test_page_with_every_filter_runs_five_statements(runtime, keeper, breeder):
     create_listing(breeder, name="Juniper", morphs=["Lilly White", "Flame"], hatchDate="2026-01-01")
     filters = {"query": "fern crested", "morph": ["Lilly White", "Flame"], "sex": "female", "maxAgeMonths": 12}

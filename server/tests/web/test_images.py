@@ -1,5 +1,7 @@
 import io
 import random
+from pathlib import Path
+from unittest.mock import Mock
 
 import pytest
 from PIL import Image
@@ -82,3 +84,12 @@ def test_copy_of_the_cover_is_deleted_with_the_account(client, breeder):
     breeder.delete("/me")
 
     assert client.get(cover_url).status_code == 404
+
+
+def test_cover_is_served_unreduced_if_the_media_volume_is_full(client, breeder, monkeypatch):
+    photo_url = upload_photo(breeder)["url"]
+    monkeypatch.setattr(Path, "write_bytes", Mock(side_effect=OSError("No space left on device")))
+
+    response = client.get(f"/images/{Path(photo_url).name}")
+
+    assert response.content == client.get(photo_url).content
