@@ -5,10 +5,10 @@ from datetime import UTC, datetime
 from typing import Any, ClassVar
 from uuid import UUID
 
-import uuid6
 from sqlalchemy import BINARY, Dialect, Double, Engine, Enum, MetaData, String, TypeDecorator, create_engine
 from sqlalchemy.dialects.mysql import DATETIME
 from sqlalchemy.orm import DeclarativeBase
+from uuid_utils.compat import uuid7
 
 REQUEST_CONNECTION_COUNT = 15
 JOB_CONNECTION_COUNT = 10
@@ -47,7 +47,7 @@ def create_exact_string_type(length: int) -> String:
 
 def generate_id() -> UUID:
     """Return a UUIDv7, whose order is creation order."""
-    return UUID(int=uuid6.uuid7().int)
+    return uuid7()
 
 
 class Base(DeclarativeBase):
