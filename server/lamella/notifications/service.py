@@ -1,14 +1,15 @@
 """Creates and removes notifications on behalf of the other features."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, select, true
+from sqlalchemy import delete, exists, func, insert, select, true
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
 from lamella.blocks.models import Block
+from lamella.core.database import generate_id
 from lamella.core.runtime import Transaction
 from lamella.media.models import StoredPhoto
 from lamella.notifications.entries import build_inbox_entry
@@ -55,16 +56,14 @@ def notify_users(
         "text": _create_excerpt(text),
         "photo": photo,
         "egg_reminder": egg_reminder and egg_reminder.model_dump(mode="json"),
+        "is_read": False,
         "created_at": transaction.now,
     }
     for start_index in range(0, len(user_ids), RECIPIENT_BATCH_SIZE):
         batch_ids = user_ids[start_index : start_index + RECIPIENT_BATCH_SIZE]
         push_tokens = _load_recipient_push_tokens(transaction.session, user_ids=batch_ids, kind=kind, actor=actor)
-        notifications = [Notification(user_id=user_id, **content) for user_id in push_tokens]
-        transaction.session.add_all(notifications)
-        transaction.session.flush()
-        for notification in notifications:
-            _push_after_commit(transaction, notification, actor=actor, push_token=push_tokens[notification.user_id])
+        if push_tokens:
+            _deliver_notifications(transaction, content=content, actor=actor, push_tokens=push_tokens)
 
 
 def delete_notifications(session: Session, *, subject_id: UUID) -> None:
@@ -87,15 +86,21 @@ def _load_recipient_push_tokens(
     return {row.id: row.push_token for row in session.execute(statement)}
 
 
-def _push_after_commit(
-    transaction: Transaction, notification: Notification, *, actor: User | None, push_token: str | None
+def _deliver_notifications(
+    transaction: Transaction, *, content: Mapping[str, object], actor: User | None, push_tokens: dict[UUID, str | None]
 ) -> None:
-    entry = build_inbox_entry(notification, actor=actor, public_url=transaction.public_url)
-    send_push = transaction.runtime.services.push_sender.send_push
-    realtime = transaction.runtime.realtime
-    transaction.call_after_commit(
-        partial(send_push, realtime, user_id=notification.user_id, push_token=push_token, payload=entry)
-    )
+    """Insert `content` for each user in `push_tokens`, in one statement, and push it after the commit."""
+    ids_by_user_id = {user_id: generate_id() for user_id in push_tokens}
+    rows = [
+        {"id": notification_id, "user_id": user_id, **content} for user_id, notification_id in ids_by_user_id.items()
+    ]
+    transaction.session.execute(insert(Notification), rows)
+
+    entry = build_inbox_entry(Notification(**rows[0]), actor=actor, public_url=transaction.public_url)
+    send_push = partial(transaction.runtime.services.push_sender.send_push, transaction.runtime.realtime)
+    for user_id, push_token in push_tokens.items():
+        payload = entry.model_copy(update={"id": ids_by_user_id[user_id]})
+        transaction.call_after_commit(partial(send_push, user_id=user_id, push_token=push_token, payload=payload))
 
 
 def _create_excerpt(text: str) -> str:

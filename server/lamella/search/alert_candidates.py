@@ -5,10 +5,13 @@ The result is a superset: the alert job runs each candidate through the filter c
 
 from collections.abc import Iterator
 from datetime import date
+from functools import cache
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import Select, false, func, or_, select
+from sqlalchemy import false, func, or_, select
+from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
 from lamella.search.age import get_month_index
@@ -25,8 +28,14 @@ from lamella.search.text_query import split_phrases
 AGE_TOLERANCE_MONTHS = 2
 
 
+class Candidate(NamedTuple):
+    user_id: UUID
+    time_zone: str
+    filters: dict[str, JsonValue]
+
+
 def build_candidate_columns(filters: ListingFilters) -> dict[str, object]:
-    """Return the columns of SavedSearch that `select_candidates` compares."""
+    """Return the columns of SavedSearch that `list_candidates` compares."""
     phrases = split_phrases(filters.query or "")
     return {
         "species_key": resolve_species_key(filters),
@@ -41,20 +50,29 @@ def build_candidate_columns(filters: ListingFilters) -> dict[str, object]:
     }
 
 
-def select_candidates(document: ListingDocument, *, utc_date: date) -> Select[UUID, str, dict[str, JsonValue]]:
-    """Select the user, time zone and filters of each enabled search that is older than `document` and may match it."""
-    return (
+def list_candidates(session: Session, document: ListingDocument, *, utc_date: date) -> list[Candidate]:
+    """Return each enabled search that is older than `document` and may match it."""
+    morph_keys = [str(row["morph_key"]) for row in build_morph_rows(document)]
+    word_prefixes = _list_word_prefixes(document, keys={build_species_key(document.species), *morph_keys})
+    statement = (
         select(SavedSearch.user_id, User.time_zone, SavedSearch.filters)
         .join(User)
         .where(SavedSearch.is_enabled, SavedSearch.id < document.listing_id, SavedSearch.user_id != document.breeder_id)
-        .where(*_generate_conditions(document, utc_date=utc_date))
+        .where(or_(SavedSearch.first_query_word.is_(None), SavedSearch.first_query_word.in_(word_prefixes)))
+        .where(*_generate_conditions(document, morph_keys=morph_keys, utc_date=utc_date))
     )
 
+    # The statement compares only the first word, which the names of many shops can share.
+    @cache
+    def may_match_query(query: str) -> bool:
+        return all(phrase.split()[0] in word_prefixes for phrase in split_phrases(query))
 
-def _generate_conditions(document: ListingDocument, *, utc_date: date) -> Iterator[Condition]:
+    candidates = map(Candidate._make, session.execute(statement))
+    return [candidate for candidate in candidates if may_match_query(str(candidate.filters.get("query") or ""))]
+
+
+def _generate_conditions(document: ListingDocument, *, morph_keys: list[str], utc_date: date) -> Iterator[Condition]:
     species_key = build_species_key(document.species)
-    morph_keys = [str(row["morph_key"]) for row in build_morph_rows(document)]
-    word_prefixes = _list_word_prefixes(document, keys={species_key, *morph_keys})
     has_morph = or_(false(), *(func.find_in_set(key, SavedSearch.morph_keys) > 0 for key in morph_keys))
     is_old_enough, is_young_enough = _build_age_conditions(document.hatch_date, utc_date=utc_date)
     for column, condition in (
@@ -66,7 +84,6 @@ def _generate_conditions(document: ListingDocument, *, utc_date: date) -> Iterat
         (SavedSearch.max_price, SavedSearch.max_price >= document.price),
         (SavedSearch.sexes, func.find_in_set(document.sex.value, SavedSearch.sexes) > 0),
         (SavedSearch.morph_keys, has_morph),
-        (SavedSearch.first_query_word, SavedSearch.first_query_word.in_(word_prefixes)),
     ):
         yield or_(column.is_(None), condition)
 

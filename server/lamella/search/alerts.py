@@ -19,7 +19,7 @@ from lamella.listings.models import Listing
 from lamella.notifications.models import NotificationKind
 from lamella.notifications.service import notify_users
 from lamella.search.age import get_local_date
-from lamella.search.alert_candidates import select_candidates
+from lamella.search.alert_candidates import list_candidates
 from lamella.search.criteria import build_criteria
 from lamella.search.index_rows import ListingDocument
 from lamella.search.index_scans import select_matching_ids
@@ -67,8 +67,8 @@ def _find_recipients(transaction: Transaction, *, documents: Sequence[ListingDoc
 
     recipients = defaultdict(set)
     for document in documents:
-        candidates = transaction.session.execute(select_candidates(document, utc_date=transaction.now.date()))
-        for user_id, time_zone, filters in candidates.all():
+        candidates = list_candidates(transaction.session, document, utc_date=transaction.now.date())
+        for user_id, time_zone, filters in candidates:
             local_date = get_local_date(transaction.now, time_zone=time_zone)
             if all(document.listing_id in find_matching_ids(part, local_date) for part in _split_filters(filters)):
                 recipients[document.listing_id].add(user_id)
