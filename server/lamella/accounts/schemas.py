@@ -25,7 +25,11 @@ def _check_time_zone(name: str) -> str:
 
 
 def _normalize_link(link: str) -> str:
-    return str(HttpUrl(link))
+    url = str(HttpUrl(link))
+    # Percent-encoding lengthens a link, and the next save of the profile sends the stored one back.
+    if len(url) > MAX_LINK_LENGTH:
+        raise ValueError(f"must have at most {MAX_LINK_LENGTH} characters after percent-encoding")
+    return url
 
 
 Email = Annotated[EmailStr, AfterValidator(str.lower)]

@@ -49,10 +49,10 @@ def _set_target_hidden(transaction: Transaction, *, case: ModerationCase, hidden
         case ReportTargetType.MESSAGE:
             set_message_hidden(transaction, message_id=case.target_id, hidden=hidden)
         case ReportTargetType.USER:
-            _set_user_hidden(transaction, user_id=case.target_id, hidden=hidden)
+            set_user_hidden(transaction, user_id=case.target_id, hidden=hidden)
 
 
-def _set_user_hidden(transaction: Transaction, *, user_id: UUID, hidden: bool) -> None:
+def set_user_hidden(transaction: Transaction, *, user_id: UUID, hidden: bool) -> None:
     user = lock_user(transaction.session, user_id=user_id)
     user.hidden = hidden
     index_breeder_listings(transaction, breeder=user)

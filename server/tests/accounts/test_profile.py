@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.listings import create_listing
 from tests.support.photos import upload_photo
+from tests.support.records import create_animal, get_records
 from tests.support.responses import get_error
 
 
@@ -60,6 +61,7 @@ def test_update_rejects_upload_of_another_user(breeder, keeper, field_name):
         {"links": ["ftp://example.com"]},
         {"links": ["example.com"]},
         {"links": ["https://example.com"] * 6},
+        {"links": ["https://example.com/" + "게" * 40]},
         {"timeZone": "Mars/Olympus"},
         {"lat": 45.5},
         {"lat": 45.5, "lng": None},
@@ -98,3 +100,11 @@ def test_breeder_role_on_again_restores_listings(breeder, keeper):
     patch_account(breeder, isBreeder=True)
 
     assert [listing["name"] for listing in keeper.get("/listings").json()["items"]] == ["Juniper"]
+
+
+def test_breeder_role_off_keeps_records(breeder):
+    animal = create_animal(breeder)
+
+    patch_account(breeder, isBreeder=False)
+
+    assert get_records(breeder)["animals"] == [animal]

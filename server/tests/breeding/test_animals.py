@@ -8,10 +8,14 @@ from tests.support.records import create_animal, create_clutch, get_record, get_
 from tests.support.responses import get_error
 
 
-def test_put_animal_normalizes_species_and_morphs(breeder):
+def test_put_animal_normalizes_species(breeder):
+    assert create_animal(breeder, species="Crestie")["species"] == "crested_gecko"
+
+
+def test_put_animal_normalizes_morphs(breeder):
     animal = create_animal(breeder, species="Crestie", morphs=["lily white", "66% HET axanthic", "Moon Dust"])
 
-    assert (animal["species"], animal["morphs"]) == ("crested_gecko", ["Lilly White", "66% het Axanthic", "Moon Dust"])
+    assert animal["morphs"] == ["Lilly White", "66% het Axanthic", "Moon Dust"]
 
 
 def test_patch_animal_normalizes_morphs_for_new_species(breeder):

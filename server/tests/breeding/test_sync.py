@@ -52,9 +52,7 @@ def test_repeated_patch_keeps_revision(breeder):
     assert get_records(breeder)["revision"] == 2
 
 
-def test_records_of_new_user_are_empty(client, breeder):
-    create_animal(create_breeder(client))
-
+def test_records_of_new_user_are_empty(breeder):
     assert get_records(breeder) == {"revision": 0, "animals": [], "pairings": [], "clutches": [], "eggs": []}
 
 

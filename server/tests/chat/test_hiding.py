@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from lamella.accounts.models import User
 from lamella.chat.hiding import set_message_hidden
+from tests.support.breeders import set_user_hidden
 from tests.support.chats import create_message, list_message_texts
 from tests.support.responses import collect_pages, get_error
 from tests.support.sockets import get_refusal
@@ -10,11 +10,6 @@ from tests.support.sockets import get_refusal
 def change_message_visibility(runtime, message, *, hidden):
     with runtime.open_transaction() as transaction:
         set_message_hidden(transaction, message_id=UUID(message["id"]), hidden=hidden)
-
-
-def hide_user(runtime, user):
-    with runtime.open_transaction() as transaction:
-        transaction.session.get_one(User, UUID(user.user_id)).hidden = True
 
 
 def test_hidden_message_leaves_history(runtime, keeper, breeder):
@@ -56,19 +51,26 @@ def test_unhidden_message_returns(runtime, keeper, breeder):
     assert collect_pages(breeder, "/chats")[0]["lastMessage"]["text"] == "Hello"
 
 
-def test_hidden_user_leaves_chats_list_and_count(runtime, keeper, breeder):
+def test_hidden_user_leaves_chats_list(runtime, keeper, breeder):
     create_message(keeper, breeder)
 
-    hide_user(runtime, keeper)
+    set_user_hidden(runtime, keeper, hidden=True)
 
     assert collect_pages(breeder, "/chats") == []
+
+
+def test_hidden_user_leaves_unread_count(runtime, keeper, breeder):
+    create_message(keeper, breeder)
+
+    set_user_hidden(runtime, keeper, hidden=True)
+
     assert breeder.get("/me/unread-chats").json() == {"chatCount": 0}
 
 
 def test_history_of_hidden_user_is_not_found(runtime, keeper, breeder):
     create_message(keeper, breeder)
 
-    hide_user(runtime, keeper)
+    set_user_hidden(runtime, keeper, hidden=True)
 
     assert get_error(breeder.get(f"/chats/{keeper.user_id}/messages")) == (404, "user_not_found")
 
@@ -76,12 +78,12 @@ def test_history_of_hidden_user_is_not_found(runtime, keeper, breeder):
 def test_hidden_user_leaves_inbox(runtime, keeper, breeder):
     create_message(keeper, breeder)
 
-    hide_user(runtime, keeper)
+    set_user_hidden(runtime, keeper, hidden=True)
 
     assert collect_pages(breeder, "/notifications") == []
 
 
 def test_hidden_user_cannot_send(open_socket, runtime, keeper, breeder):
-    hide_user(runtime, keeper)
+    set_user_hidden(runtime, keeper, hidden=True)
 
     assert get_refusal(open_socket(keeper.token).send_message(breeder)) == (403, "sender_hidden")

@@ -2,8 +2,8 @@ import pytest
 
 from lamella.accounts.tokens import TOKEN_LIFETIME
 from lamella.chat.connection_service import close_expired_sockets
+from tests.support.credentials import sign_in_with_password
 from tests.support.sockets import get_refusal
-from tests.support.users import PASSWORD
 
 
 @pytest.mark.parametrize("token", [None, "not-a-token", 42, "\ud800"])
@@ -32,7 +32,7 @@ def test_sign_out_closes_socket(open_socket, keeper):
 
 
 def test_sign_out_keeps_socket_of_other_device(open_socket, client, keeper, breeder):
-    other_token = client.post("/auth/sign-in", json={"email": keeper.email, "password": PASSWORD}).json()["token"]
+    other_token = sign_in_with_password(client, keeper.email).token
     socket, other_socket = open_socket(keeper.token), open_socket(other_token)
 
     keeper.post("/auth/sign-out")

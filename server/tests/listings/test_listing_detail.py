@@ -78,14 +78,15 @@ def test_deleted_parent_is_nameless(client, breeder):
     assert (parent["kind"], parent["name"]) == ("deleted", "")
 
 
-def test_listing_has_no_notes_or_email_address(client, breeder):
+def test_listing_has_no_notes(client, breeder):
     dam = create_animal(breeder, notes="Vet visit")
     listing = create_listing(breeder, notes="Vet visit", damId=dam["id"])
 
-    response_text = request_listing(client, listing).text
+    assert "Vet visit" not in request_listing(client, listing).text
 
-    assert "Vet visit" not in response_text
-    assert breeder.email not in response_text
+
+def test_listing_has_no_email_address(client, breeder):
+    assert breeder.email not in request_listing(client, create_listing(breeder)).text
 
 
 def test_distance_is_measured_from_the_area_of_the_viewer(client):

@@ -4,7 +4,7 @@ import pytest
 
 from lamella.notifications.models import NotificationKind
 from lamella.notifications.service import notify_users
-from tests.support.users import PASSWORD
+from tests.support.credentials import sign_in_with_password
 
 
 def send_notification(runtime, *users, kind=NotificationKind.DAILY_STORY):
@@ -79,9 +79,9 @@ def test_sign_out_clears_push_token(runtime, keeper, push_sender):
 
 def test_sign_out_on_other_device_keeps_push_token(runtime, client, keeper, push_sender):
     register_push_token(keeper)
-    other_token = client.post("/auth/sign-in", json={"email": keeper.email, "password": PASSWORD}).json()["token"]
+    other_device = sign_in_with_password(client, keeper.email)
 
-    client.post("/auth/sign-out", headers={"Authorization": f"Bearer {other_token}"})
+    other_device.post("/auth/sign-out")
     send_notification(runtime, keeper)
 
     assert push_sender.sent_pushes[0].push_token == "device-1"

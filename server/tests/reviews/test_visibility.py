@@ -13,7 +13,7 @@ def review(keeper, breeder):
     return write_review(keeper, breeder)
 
 
-def set_hidden(runtime, review, *, hidden):
+def change_review_visibility(runtime, review, *, hidden):
     with runtime.open_transaction() as transaction:
         set_review_hidden(transaction, review_id=UUID(review["id"]), hidden=hidden)
 
@@ -23,22 +23,22 @@ def count_reviews(client, breeder):
 
 
 def test_hidden_review_is_neither_listed_nor_rated(client, runtime, breeder, review):
-    set_hidden(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
 
     assert count_reviews(client, breeder) == {"listed": 0, "rated": 0}
 
 
 def test_unhiding_restores_a_review_that_was_hidden_twice(client, runtime, breeder, review):
-    set_hidden(runtime, review, hidden=True)
-    set_hidden(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
 
-    set_hidden(runtime, review, hidden=False)
+    change_review_visibility(runtime, review, hidden=False)
 
     assert count_reviews(client, breeder) == {"listed": 1, "rated": 1}
 
 
 def test_hidden_review_stays_hidden_after_an_edit(client, runtime, keeper, breeder, review):
-    set_hidden(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
 
     write_review(keeper, breeder, stars=1)
 
@@ -46,13 +46,13 @@ def test_hidden_review_stays_hidden_after_an_edit(client, runtime, keeper, breed
 
 
 def test_hiding_removes_the_notification(runtime, breeder, review):
-    set_hidden(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
 
     assert collect_pages(breeder, "/notifications") == []
 
 
 def test_author_is_told_that_the_review_is_hidden(runtime, keeper, breeder, review):
-    set_hidden(runtime, review, hidden=True)
+    change_review_visibility(runtime, review, hidden=True)
 
     assert get_magazine(keeper, breeder)["ownReview"]["isPublic"] is False
 

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-from lamella.accounts.models import User
-from lamella.reviews.service import apply_author_visibility
+from lamella.workflows import case_decisions
 
 
 def get_magazine(viewer, breeder):
@@ -15,6 +14,4 @@ def update_shop(breeder, **fields):
 
 def set_user_hidden(runtime, user, *, hidden):
     with runtime.open_transaction() as transaction:
-        row = transaction.session.get_one(User, UUID(user.user_id))
-        row.hidden = hidden
-        apply_author_visibility(transaction, author=row)
+        case_decisions.set_user_hidden(transaction, user_id=UUID(user.user_id), hidden=hidden)
