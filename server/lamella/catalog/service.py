@@ -23,3 +23,8 @@ def normalize_species(text: str) -> str:
     """Return the catalogue id for `text`, or `text` as typed if the catalogue lacks that species."""
     species = find_species(text)
     return species.id if species else " ".join(text.split())
+
+
+def get_species_name(species: str) -> str:
+    """Return the catalogue's name for the id `species`, or `species` itself if it is free text."""
+    return SPECIES_BY_ID[species].name if species in SPECIES_BY_ID else species

@@ -10,7 +10,6 @@ from babel.dates import format_date
 from babel.numbers import format_currency
 
 from lamella.catalog.morphs import HET_PATTERN
-from lamella.catalog.service import SPECIES_BY_ID
 from lamella.listings.cards import ListingSummary
 from lamella.search.age import calculate_latest_hatch_date, get_month_index
 
@@ -51,10 +50,6 @@ def is_het(morph: str) -> bool:
 
 def format_morph_title(morphs: Sequence[str]) -> str:
     return " ".join(morph for morph in morphs if not is_het(morph)) or "Normal"
-
-
-def format_species(species: str) -> str:
-    return SPECIES_BY_ID[species].name if species in SPECIES_BY_ID else species
 
 
 def format_animal_facts(listing: ListingSummary, current_date: date) -> str:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import date
 
 from lamella.breeders.schemas import Magazine
+from lamella.catalog.service import get_species_name
 from lamella.listings.models import ListingStatus
 from lamella.listings.schemas import ListingDetail
 from lamella.web.display_images import get_photo_key
@@ -14,7 +15,6 @@ from lamella.web.formatting import (
     format_count,
     format_morph_title,
     format_price,
-    format_species,
     join_with_dots,
 )
 from lamella.web.preview_images import PreviewContent
@@ -56,7 +56,7 @@ def build_magazine_preview(magazine: Magazine) -> LinkPreview:
 
 def build_listing_preview(listing: ListingDetail, *, current_date: date) -> LinkPreview:
     morph_title = format_morph_title(listing.morphs)
-    species = format_species(listing.species)
+    species = get_species_name(listing.species)
     price = format_price(listing.price, listing.currency)
     status = None if listing.status == ListingStatus.AVAILABLE else listing.status.capitalize()
     facts = format_animal_facts(listing, current_date)

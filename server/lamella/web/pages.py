@@ -2,7 +2,7 @@
 
 from fastapi.responses import HTMLResponse
 
-from lamella.catalog.service import SPECIES_BY_ID
+from lamella.catalog.service import SPECIES_BY_ID, get_species_name
 from lamella.core.errors import ApiError, GoneError
 from lamella.core.runtime import Transaction
 from lamella.web import formatting
@@ -18,6 +18,7 @@ _environment = create_template_environment()
 _environment.globals.update(
     formatting=formatting,
     get_display_url=get_display_url,
+    get_species_name=get_species_name,
     SPECIES_BY_ID=SPECIES_BY_ID,
     PREVIEW_WIDTH=PREVIEW_WIDTH,
     PREVIEW_HEIGHT=PREVIEW_HEIGHT,
