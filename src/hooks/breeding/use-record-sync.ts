@@ -20,9 +20,10 @@ import { retryWithBackoff } from "@/utils/retry-with-backoff";
 const ANIMAL_EDIT_TYPES: RecordMutation["type"][] = ["animal.update", "animal.delete", "egg.update"];
 
 function invalidateAffectedQueries(mutations: RecordMutation[]): void {
-  void invalidateQueryKeys(queryKeyRoots.account);
+  const { account, breeders, chat, inbreeding, listings } = queryKeyRoots;
+  void invalidateQueryKeys(account);
   if (mutations.some((mutation) => ANIMAL_EDIT_TYPES.includes(mutation.type))) {
-    void invalidateQueryKeys(queryKeyRoots.listings, queryKeyRoots.breeders, queryKeyRoots.inbreeding);
+    void invalidateQueryKeys(listings, breeders, chat, inbreeding);
   }
 }
 

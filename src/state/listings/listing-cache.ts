@@ -12,9 +12,9 @@ export const listingQueryKeys = {
   savedIds: [...root, "savedIds"],
 };
 
-/** Refetches every list and count that includes listings, and the breeding records, which a sale changes. */
+/** Refetches every list, count and chat that shows a listing, and the breeding records, which a sale changes. */
 export function invalidateListings(): void {
-  void invalidateQueryKeys(root, queryKeyRoots.breeders, queryKeyRoots.account);
+  void invalidateQueryKeys(root, queryKeyRoots.breeders, queryKeyRoots.chat, queryKeyRoots.account);
 }
 
 /** Caches the response of a write, then invalidates. */

@@ -1,0 +1,29 @@
+import { screen } from "@testing-library/react-native";
+
+import { chooseSheetAction } from "@/test/choose-sheet-action";
+import { buildAccount } from "@/test/factories/accounts";
+import { peer } from "@/test/factories/chat";
+import { buildListingDetail } from "@/test/factories/listings";
+import { pressButton } from "@/test/press-button";
+import { renderApp } from "@/test/render";
+
+const ownListing = buildListingDetail({ breederId: buildAccount().id });
+
+it("shows a reservation in the chat from which the listing was opened", async () => {
+  let listing = ownListing;
+  await renderApp(`/chats/${peer.id}`, {
+    routes: {
+      "GET /chats/*": () => ({ peer, peerCity: null, listing: { id: listing.id, summary: listing } }),
+      "GET /chats/*/messages": { items: [], nextCursor: null },
+      "GET /listings/listing-1": () => listing,
+      "PATCH /listings/listing-1": () => (listing = { ...listing, status: "reserved" }),
+    },
+  });
+  await pressButton(/^Lilly White.*Available$/);
+
+  await pressButton("Change status");
+  await chooseSheetAction(/^Mark reserved/);
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: /^Lilly White.*Reserved$/ })).toBeOnTheScreen();
+});
