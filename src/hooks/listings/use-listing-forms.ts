@@ -14,8 +14,12 @@ import { listingFormSchema, type ListingFormValues } from "@/utils/listings/list
 import { navigateBack } from "@/utils/navigation";
 import { formatTypedDecimal } from "@/utils/typed-decimal";
 
-/** The errors after which fresh data makes the screen show the limit or the existing listing in place of the form. */
+/** The errors after which fresh data makes the screen show the limit or the existing listing. */
 const STALE_DATA_ERROR_CODES = ["listing_limit_exceeded", "animal_already_listed"];
+
+function refreshStaleData(error: Error): void {
+  if (STALE_DATA_ERROR_CODES.some((code) => hasErrorCode(error, code))) invalidateListings();
+}
 
 export function useNewListingForm(animalId: string, defaultCurrency: string): EditorForm<ListingFormValues> {
   const api = useApi();
@@ -36,9 +40,7 @@ export function useNewListingForm(animalId: string, defaultCurrency: string): Ed
       showToast({ text: t("listings.form.published", { name: listing.name }) });
       void requestPushPermission();
     },
-    onError: (error) => {
-      if (STALE_DATA_ERROR_CODES.some((code) => hasErrorCode(error, code))) invalidateListings();
-    },
+    onError: refreshStaleData,
   });
 }
 
@@ -55,5 +57,6 @@ export function useEditListingForm({ id, price, currency, description }: Listing
       showToast({ text: t("listings.form.updated") });
       navigateBack();
     },
+    onError: refreshStaleData,
   });
 }
