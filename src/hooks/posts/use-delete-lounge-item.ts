@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
 import { unwrapResponse } from "@/api/unwrap-response";
+import { INBOX_QUERY_KEY } from "@/hooks/notifications/use-inbox";
 import { postKeys, removeCachedItem } from "@/hooks/posts/post-cache";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
@@ -17,6 +18,8 @@ export function useDeleteLoungeItem(onPostDeleted?: () => void): (item: LoungeIt
   async function deletePost({ id }: LoungeItem): Promise<void> {
     await unwrapResponse(api.DELETE("/posts/{id}", { params: { path: { id } } }));
     removeCachedItem(queryClient, postKeys.lounge, id);
+    // The server also deletes the notifications of its comments.
+    void queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY });
     onPostDeleted?.();
   }
 

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { InboxButtons } from "@/components/notifications/inbox-buttons";
 import { LoungeScreen } from "@/components/posts/lounge-screen";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildAccount } from "@/test/factories/accounts";
@@ -7,6 +8,8 @@ import { buildAuthor, buildLoungePost } from "@/test/factories/posts";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
+
+const ownPost = buildLoungePost({ author: buildAuthor({ id: buildAccount().id }) });
 
 async function renderLounge(routes: ApiRoutes = {}, post = buildLoungePost()) {
   const result = await renderWithProviders(<LoungeScreen />, {
@@ -57,12 +60,33 @@ it("opens the magazine page from a breeder's name", async () => {
 });
 
 it("removes a deleted post from the feed", async () => {
-  await renderLounge({ "DELETE /posts/*": {} }, buildLoungePost({ author: buildAuthor({ id: buildAccount().id }) }));
+  await renderLounge({ "DELETE /posts/*": {} }, ownPost);
 
   await pressButton(/Options for the post/);
   await chooseSheetAction("Delete post");
 
   expect(await screen.findByText("It’s quiet in here")).toBeOnTheScreen();
+});
+
+it("clears the bell's dot when a post with an unread comment is deleted", async () => {
+  let hasUnread = true;
+  const routes = {
+    "GET /posts": { items: [ownPost], nextCursor: null },
+    "GET /notifications/status": () => ({ hasUnread }),
+    "DELETE /posts/*": () => (hasUnread = false),
+  };
+  await renderWithProviders(
+    <>
+      <InboxButtons />
+      <LoungeScreen />
+    </>,
+    { routes },
+  );
+
+  await pressButton(/Options for the post/);
+  await chooseSheetAction("Delete post");
+
+  expect(await screen.findByRole("button", { name: "Notifications" })).toBeOnTheScreen();
 });
 
 it("sends a report with the chosen reason", async () => {
