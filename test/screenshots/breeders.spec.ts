@@ -1,17 +1,12 @@
 import type { Page } from "@playwright/test";
 
-import { captureScreen } from "./capture-screen";
+import { captureScreen, captureWithText } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
 import { createBreeder, getDemoUser, openAppAs } from "../e2e/support/users";
 import { buildMagazine, buildReview } from "../factories/breeders";
 import { buildListingSummary } from "../factories/listings";
 
 const FERN_PATH = "/b/fern-hollow-geckos";
-
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `breeders/${name}`);
-}
 
 async function scrollToHeading(page: Page, name: string): Promise<void> {
   await page.getByRole("heading", { name, exact: true }).evaluate((heading) => {
@@ -41,7 +36,7 @@ async function serveAwkwardShop(page: Page): Promise<void> {
 
 test("magazine page", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "keeper"), FERN_PATH);
-  await captureWithText(page, "Aiko Tanabe", "magazine");
+  await captureWithText(page, "Aiko Tanabe", "breeders/magazine");
 
   await page.getByRole("button", { name: "Read more" }).click();
   await scrollToHeading(page, "Our story");
@@ -52,9 +47,9 @@ test("magazine page", async ({ page, apiUrl }) => {
   await captureScreen(page, "breeders/magazine-reviews");
 
   await page.getByRole("button", { name: "More options" }).click();
-  await captureWithText(page, "Block Fern Hollow Geckos", "magazine-menu");
+  await captureWithText(page, "Block Fern Hollow Geckos", "breeders/magazine-menu");
   await page.getByRole("dialog").getByRole("button", { name: "Share link" }).click();
-  await captureWithText(page, "Save QR card", "share");
+  await captureWithText(page, "Save QR card", "breeders/share");
 
   const download = page.waitForEvent("download");
   await page.getByRole("button", { name: "Save QR card" }).click();
@@ -63,71 +58,71 @@ test("magazine page", async ({ page, apiUrl }) => {
 
 test("listings, reviews and the review editor", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "keeper"), `${FERN_PATH}/listings`);
-  await captureWithText(page, "Fern Hollow Geckos ·", "listings");
+  await captureWithText(page, "Fern Hollow Geckos ·", "breeders/listings");
 
   await page.goto(FERN_PATH);
   await page.getByRole("button", { name: "See all reviews" }).click();
-  await captureWithText(page, "4 stars", "reviews");
+  await captureWithText(page, "4 stars", "breeders/reviews");
 
   await page.getByRole("button", { name: "Write review" }).click();
-  await captureWithText(page, "Tap a star to rate", "review-editor");
+  await captureWithText(page, "Tap a star to rate", "breeders/review-editor");
   await page.getByRole("button", { name: "Save review" }).click();
-  await captureWithText(page, "Choose from 1 to 5 stars.", "review-editor-invalid");
+  await captureWithText(page, "Choose from 1 to 5 stars.", "breeders/review-editor-invalid");
 });
 
 test("editing a review", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "keeper"), "/b/canopy-cresties/reviews");
   await page.getByRole("button", { name: "Options for the review by Mina K." }).click();
-  await captureWithText(page, "Delete review", "review-menu");
+  await captureWithText(page, "Delete review", "breeders/review-menu");
 
   await page.getByRole("dialog").getByRole("button", { name: "Edit review" }).click();
-  await captureWithText(page, "Excellent", "review-editor-filled");
+  await captureWithText(page, "Excellent", "breeders/review-editor-filled");
 });
 
 test("new owner", async ({ page, apiUrl }) => {
   const breeder = await createBreeder(apiUrl, { shopName: "Moss & Mango" });
   await openAppAs(page, breeder, `/b/${breeder.account.slug}`);
-  await captureWithText(page, "Make this page yours", "owner-empty");
+  await captureWithText(page, "Make this page yours", "breeders/owner-empty");
 
   await page.getByRole("button", { name: "Edit page" }).click();
-  await captureWithText(page, "Save page", "editor-empty");
+  await captureWithText(page, "Save page", "breeders/editor-empty");
 
   await page.getByRole("button", { name: "Add a website or social link" }).click();
   await page.getByRole("textbox", { name: "Link 1" }).fill("my shop");
   await page.getByRole("button", { name: "Save page" }).click();
   await scrollToHeading(page, "Shop info");
-  await captureWithText(page, "Enter a web address", "editor-invalid-link");
+  await captureWithText(page, "Enter a web address", "breeders/editor-invalid-link");
 });
 
 test("page editor and preview", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "ember"), "/magazine/edit");
-  await captureWithText(page, "Save page", "editor");
+  await captureWithText(page, "Save page", "breeders/editor");
 
   await page.getByRole("button", { name: "Preview" }).click();
-  await captureWithText(page, "Read more", "editor-preview");
+  await captureWithText(page, "Read more", "breeders/editor-preview");
 });
 
 test("without a cover, signed out", async ({ page }) => {
   await page.goto("/b/velvet-tail-geckos");
-  await captureWithText(page, "$", "magazine-no-cover");
+  await captureWithText(page, "$", "breeders/magazine-no-cover");
 
   await page.getByRole("button", { name: "Share link" }).click();
-  await captureWithText(page, "Save QR card", "share-no-cover");
+  await captureWithText(page, "Save QR card", "breeders/share-no-cover");
 });
 
 test("empty lists", async ({ page, apiUrl }) => {
   const { account } = await createBreeder(apiUrl, { shopName: "Little Ridge" });
   await page.goto(`/b/${account.slug}/reviews`);
-  await captureWithText(page, "No reviews yet", "reviews-empty");
+  await captureWithText(page, "No reviews yet", "breeders/reviews-empty");
 
   await page.goto(`/b/${account.slug}/listings`);
-  await captureWithText(page, "No geckos right now", "listings-empty");
+  await captureWithText(page, "No geckos right now", "breeders/listings-empty");
 });
 
 test("awkward content", async ({ page }) => {
   await serveAwkwardShop(page);
   await page.goto("/b/ember-scale");
-  await captureWithText(page, "Former member", "magazine-awkward");
+  await captureWithText(page, "Former member", "breeders/magazine-awkward");
 
   await scrollToHeading(page, "Reviews");
   await captureScreen(page, "breeders/magazine-awkward-reviews");
@@ -146,11 +141,11 @@ test("error", async ({ page }) => {
   await page.route("**/breeders/fern-hollow-geckos", (route) => route.fulfill({ status: 503, json }));
   await page.goto(FERN_PATH);
 
-  await captureWithText(page, "This didn’t load", "magazine-error");
+  await captureWithText(page, "This didn’t load", "breeders/magazine-error");
 });
 
 test("not found", async ({ page }) => {
   await page.goto("/b/no-such-shop");
 
-  await captureWithText(page, "This page isn’t available", "magazine-not-found");
+  await captureWithText(page, "This page isn’t available", "breeders/magazine-not-found");
 });

@@ -29,3 +29,8 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     await page.screenshot({ path: `screenshots/${name}.${variant.name}.png`, animations: "disabled" });
   }
 }
+
+export async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  await captureScreen(page, name);
+}

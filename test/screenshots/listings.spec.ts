@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { unwrapResponse } from "@/api/unwrap-response";
 
-import { captureScreen } from "./capture-screen";
+import { captureScreen, captureWithText } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
 import { createBreeder, getDemoUser, openAppAs, type TestUser } from "../e2e/support/users";
 import { buildBreederSummary, buildListingDetail } from "../factories/listings";
@@ -40,21 +40,16 @@ async function openFernListing(page: Page, apiUrl: string, viewerKey: string, an
   await expect(page.getByRole("heading", { name: `About ${animalName}` })).toBeVisible();
 }
 
-async function captureWithText(page: Page, text: string, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `listings/${name}`);
-}
-
 test("listing detail and its sheets", async ({ page, apiUrl }) => {
   await openFernListing(page, apiUrl, "keeper", "Magnolia");
   await captureScreen(page, "listings/detail");
 
   await page.getByRole("button", { name: /^het Axanthic/ }).click();
-  await captureWithText(page, "one hidden copy", "trait");
+  await captureWithText(page, "one hidden copy", "listings/trait");
   await page.keyboard.press("Escape");
 
   await page.getByRole("button", { name: /^Sire, Atlas/ }).click();
-  await captureWithText(page, "Grandsire", "parent");
+  await captureWithText(page, "Grandsire", "listings/parent");
   await page.keyboard.press("Escape");
 
   await page
@@ -73,7 +68,7 @@ for (const [status, animalName] of Object.entries({ reserved: "Mist", sold: "Sno
 test("listing with awkward content, signed out", async ({ page, apiUrl }) => {
   await page.route(`${apiUrl}/listings/*`, (route) => route.fulfill({ json: AWKWARD_LISTING }));
   await page.goto("/l/listing-1");
-  await captureWithText(page, "₩1,250,000", "detail-awkward");
+  await captureWithText(page, "₩1,250,000", "listings/detail-awkward");
 
   await page.getByText("If you plan to breed").scrollIntoViewIfNeeded();
   await captureScreen(page, "listings/detail-awkward-scrolled");
@@ -86,7 +81,7 @@ for (const { name, status, code, text } of [
   test(`listing ${name}`, async ({ page, apiUrl }) => {
     await page.route(`${apiUrl}/listings/*`, (route) => route.fulfill({ status, json: { code, message: code } }));
     await page.goto("/l/listing-1");
-    await captureWithText(page, text, `detail-${name}`);
+    await captureWithText(page, text, `listings/detail-${name}`);
   });
 }
 
@@ -102,35 +97,35 @@ test("own listing and its editor", async ({ page, apiUrl }) => {
   await captureScreen(page, "listings/detail-owner");
 
   await page.getByRole("button", { name: "Edit listing" }).click();
-  await captureWithText(page, "Shown as $560", "form-edit");
+  await captureWithText(page, "Shown as $560", "listings/form-edit");
 });
 
 test("my listings", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "fern"), "/listings");
-  await captureWithText(page, "Magnolia", "mine");
+  await captureWithText(page, "Magnolia", "listings/mine");
 
   await page.getByRole("button", { name: "Options for Magnolia" }).click();
-  await captureWithText(page, "Mark reserved", "mine-menu");
+  await captureWithText(page, "Mark reserved", "listings/mine-menu");
 });
 
 test("list for sale", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "fern"), "/listings/new");
-  await captureWithText(page, "Which gecko is for sale?", "form-choose");
+  await captureWithText(page, "Which gecko is for sale?", "listings/form-choose");
 
   await page.getByRole("searchbox").fill("Birch");
   await page.getByRole("button", { name: /^Birch/ }).click();
-  await captureWithText(page, "Publish listing", "form-new");
+  await captureWithText(page, "Publish listing", "listings/form-new");
 
   await page.getByRole("button", { name: "Publish listing" }).click();
-  await captureWithText(page, "Enter a price above zero", "form-invalid");
+  await captureWithText(page, "Enter a price above zero", "listings/form-invalid");
 
   await page.getByRole("button", { name: "Currency, USD" }).click();
-  await captureWithText(page, "US Dollar", "form-currency");
+  await captureWithText(page, "US Dollar", "listings/form-currency");
 });
 
 test("list for sale at the limit", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "dune"), "/listings/new");
-  await captureWithText(page, "See membership plans", "form-limit");
+  await captureWithText(page, "See membership plans", "listings/form-limit");
 });
 
 test("saved listings", async ({ page, apiUrl }) => {
@@ -139,7 +134,7 @@ test("saved listings", async ({ page, apiUrl }) => {
   const json = { items: [...items.slice(1), { ...items[0], listing: null }], nextCursor: null };
   await page.route(`${apiUrl}/me/saved-listings`, (route) => route.fulfill({ json }));
   await openAppAs(page, keeper, "/saved");
-  await captureWithText(page, "No longer listed", "saved");
+  await captureWithText(page, "No longer listed", "listings/saved");
 });
 
 for (const { name, path, text } of [
@@ -149,6 +144,6 @@ for (const { name, path, text } of [
 ]) {
   test(`${path} of a new breeder`, async ({ page, apiUrl }) => {
     await openAppAs(page, await createBreeder(apiUrl, { shopName: "Quiet Creek" }), path);
-    await captureWithText(page, text, `${name}-empty`);
+    await captureWithText(page, text, `listings/${name}-empty`);
   });
 }

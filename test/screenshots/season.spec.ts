@@ -2,18 +2,13 @@ import type { Page } from "@playwright/test";
 
 import { addDaysToIsoDate, formatIsoDate } from "@/utils/calendar-date";
 
-import { captureScreen } from "./capture-screen";
+import { captureScreen, captureWithText } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
 import { uploadDemoImage } from "../e2e/support/photos";
 import { seedAnimal, seedAnimals, seedClutch, seedPairing } from "../e2e/support/records";
 import { createBreeder, getDemoUser, openAppAs, type TestUser } from "../e2e/support/users";
 
 const RECENT_LAY_DATE = addDaysToIsoDate(formatIsoDate(new Date()), -58);
-
-async function captureWithText(page: Page, text: string | RegExp, name: string): Promise<void> {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, `season/${name}`);
-}
 
 async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole("button", { name }).first().click();
@@ -31,39 +26,39 @@ async function seedLillyWhitePairing(breeder: TestUser) {
 
 test("hub and egg tray", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "fern"), "/breeding");
-  await captureWithText(page, "Next hatch", "hub");
+  await captureWithText(page, "Next hatch", "season/hub");
   await page.getByText("Export records").scrollIntoViewIfNeeded();
   await captureScreen(page, "season/hub-scrolled");
   await pressButton(page, /^Season \d+/);
-  await captureWithText(page, "Choose a season", "season-sheet");
+  await captureWithText(page, "Choose a season", "season/season-sheet");
   await pressButton(page, /Selected$/);
 
   await pressButton(page, /^Egg tray/);
-  await captureWithText(page, /^Day \d+ of/, "tray");
+  await captureWithText(page, /^Day \d+ of/, "season/tray");
   await page.getByRole("radio", { name: /^Lost/ }).click();
-  await captureWithText(page, "Infertile", "tray-lost");
+  await captureWithText(page, "Infertile", "season/tray-lost");
   await page.getByRole("radio", { name: /^Hatched/ }).click();
-  await captureWithText(page, /on day \d+/, "tray-hatched");
+  await captureWithText(page, /on day \d+/, "season/tray-hatched");
   await pressButton(page, /on day \d+/);
-  await captureWithText(page, "Undo hatch", "egg-sheet-hatched");
+  await captureWithText(page, "Undo hatch", "season/egg-sheet-hatched");
 });
 
 test("pairings and clutches", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "fern"), "/pairings");
-  await captureWithText(page, "Atlas", "pairings");
+  await captureWithText(page, "Atlas", "season/pairings");
   await pressButton(page, /^Atlas × Pearl/);
-  await captureWithText(page, "Offspring odds", "pairing");
+  await captureWithText(page, "Offspring odds", "season/pairing");
   await page.getByText(/^Second season together/).scrollIntoViewIfNeeded();
   await captureScreen(page, "season/pairing-scrolled");
   await pressButton(page, "Add a clutch");
-  await captureWithText(page, "Expected hatch", "clutch-editor");
+  await captureWithText(page, "Expected hatch", "season/clutch-editor");
   await pressButton(page, /^Atlas × Pearl/);
-  await captureWithText(page, "Choose a pairing", "pairing-picker");
+  await captureWithText(page, "Choose a pairing", "season/pairing-picker");
 
   await page.goto("/clutches");
-  await captureWithText(page, "Sol × Maple", "clutches");
+  await captureWithText(page, "Sol × Maple", "season/clutches");
   await pressButton(page, /^Sol × Maple, Clutch 3/);
-  await captureWithText(page, "Lay date", "clutch");
+  await captureWithText(page, "Lay date", "season/clutch");
 });
 
 test("warning and hatch", async ({ page, apiUrl }) => {
@@ -72,38 +67,38 @@ test("warning and hatch", async ({ page, apiUrl }) => {
   await seedClutch(breeder, { pairingId, laidOn: RECENT_LAY_DATE });
 
   await openAppAs(page, breeder, `/pairings/new?maleId=${maleId}&femaleId=${femaleId}`);
-  await captureWithText(page, "Super Lilly White is lethal", "pairing-editor");
+  await captureWithText(page, "Super Lilly White is lethal", "season/pairing-editor");
   await page.goto("/eggs");
   await pressButton(page, /^Egg 1,/);
-  await captureWithText(page, "Mark hatched", "egg-sheet");
+  await captureWithText(page, "Mark hatched", "season/egg-sheet");
   await pressButton(page, "Mark hatched");
   await expect(page.getByRole("dialog")).toBeHidden();
-  await captureWithText(page, "Added to your animals", "hatchling");
+  await captureWithText(page, "Added to your animals", "season/hatchling");
 
   await seedAnimals(breeder, 27);
   await page.goto("/eggs");
   await pressButton(page, /^Egg 2,/);
-  await captureWithText(page, /^This egg stays in the tray/, "egg-sheet-tier-limit");
+  await captureWithText(page, /^This egg stays in the tray/, "season/egg-sheet-tier-limit");
 });
 
 test("empty states", async ({ page, apiUrl }) => {
   await openAppAs(page, await createBreeder(apiUrl), "/breeding");
-  await captureWithText(page, "Start with a pair", "hub-empty");
+  await captureWithText(page, "Start with a pair", "season/hub-empty");
   await pressButton(page, /^Pairings/);
-  await captureWithText(page, /^No pairings in/, "pairings-empty");
+  await captureWithText(page, /^No pairings in/, "season/pairings-empty");
   await pressButton(page, "Back");
   await pressButton(page, /^Clutches/);
-  await captureWithText(page, /^No clutches in/, "clutches-empty");
+  await captureWithText(page, /^No clutches in/, "season/clutches-empty");
   await pressButton(page, "Back");
   await pressButton(page, /^Egg tray/);
-  await captureWithText(page, "The tray is empty", "tray-empty");
+  await captureWithText(page, "The tray is empty", "season/tray-empty");
   await pressButton(page, "Add a clutch");
-  await captureWithText(page, "Add a pairing first", "clutch-editor-without-pairing");
+  await captureWithText(page, "Add a pairing first", "season/clutch-editor-without-pairing");
   await pressButton(page, "Add a pairing");
   await pressButton(page, "Save pairing");
-  await captureWithText(page, "Choose one of your active males.", "pairing-editor-invalid");
+  await captureWithText(page, "Choose one of your active males.", "season/pairing-editor-invalid");
   await page.goto("/clutches/unknown");
-  await captureWithText(page, "Clutch not found", "clutch-not-found");
+  await captureWithText(page, "Clutch not found", "season/clutch-not-found");
 });
 
 test("loading and error", async ({ page, apiUrl }) => {
@@ -117,7 +112,7 @@ test("loading and error", async ({ page, apiUrl }) => {
   await captureScreen(page, "season/hub-loading");
 
   response.resolve();
-  await captureWithText(page, "This didn’t load", "hub-error");
+  await captureWithText(page, "This didn’t load", "season/hub-error");
 });
 
 test("awkward content and offline", async ({ page, apiUrl }) => {
@@ -134,19 +129,19 @@ test("awkward content and offline", async ({ page, apiUrl }) => {
   await seedClutch(breeder, { pairingId: pairing.id, laidOn: RECENT_LAY_DATE, eggCount: 20 });
 
   await openAppAs(page, breeder, "/eggs");
-  await captureWithText(page, "20 eggs", "tray-awkward");
+  await captureWithText(page, "20 eggs", "season/tray-awkward");
   await page.route(`${apiUrl}/**`, (route) => route.abort());
   await page.goto(`/pairings/${pairing.id}`);
-  await captureWithText(page, "Offspring odds", "pairing-awkward");
+  await captureWithText(page, "Offspring odds", "season/pairing-awkward");
   await page.getByText(/^Show more/).scrollIntoViewIfNeeded();
   await captureScreen(page, "season/odds-awkward");
   await pressButton(page, "Add a clutch");
   await page.getByRole("textbox", { name: "Temperature" }).fill("275");
   await pressButton(page, "Add 2 eggs to the tray");
-  await captureWithText(page, /^Enter a temperature/, "clutch-editor-offline-invalid");
+  await captureWithText(page, /^Enter a temperature/, "season/clutch-editor-offline-invalid");
   await page.getByRole("textbox", { name: "Temperature" }).clear();
   await pressButton(page, "Add 2 eggs to the tray");
   await expect(page.getByText(/^2 eggs due/)).toBeVisible();
   await page.goto("/breeding");
-  await captureWithText(page, "Next hatch", "hub-offline");
+  await captureWithText(page, "Next hatch", "season/hub-offline");
 });
