@@ -2,7 +2,7 @@ import type { ErrorBody } from "@/api/schema";
 
 export const API_URL = "https://lamella.example";
 
-export interface RecordedRequest {
+interface RecordedRequest {
   /** Method and path, such as `GET /me`. */
   route: string;
   query: URLSearchParams;

@@ -10,7 +10,7 @@ import type { FilterForm } from "@/hooks/search/use-filter-form";
 import { useMorphOptions } from "@/hooks/search/use-morph-options";
 import { t } from "@/i18n";
 import { formatListingCount } from "@/utils/search/filter-text";
-import { toggleItem } from "@/utils/search/filters";
+import { toggleItem } from "@/utils/toggle-item";
 
 /** The server's limit. */
 const MAX_SELECTED_MORPH_COUNT = 20;

@@ -4,7 +4,7 @@ import { ChipGroup } from "@/components/ui/chip-group";
 import { ContentSection } from "@/components/ui/content-section";
 import type { FilterForm } from "@/hooks/search/use-filter-form";
 import { t } from "@/i18n";
-import { toggleItem } from "@/utils/search/filters";
+import { toggleItem } from "@/utils/toggle-item";
 
 export function SexFilter({ form: { filters, updateDraft } }: { form: FilterForm }) {
   return (

@@ -21,7 +21,7 @@ type EditableFields<Row> = Omit<Row, "id" | "isDeleted" | "createdAt">;
 export type AnimalValues = EditableFields<LocalAnimal>;
 export type PairingValues = EditableFields<PairingRecord>;
 export type ClutchValues = EditableFields<ClutchRecord>;
-export type ClutchValuesWithEggs = ClutchValues & { eggIds: string[] };
+type ClutchValuesWithEggs = ClutchValues & { eggIds: string[] };
 export type EggValues = Omit<EggUpdate, "updatedAt">;
 
 /** One write. Queues on users' devices hold this shape, so a change to it needs a migration of the stored queue. */

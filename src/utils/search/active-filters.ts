@@ -1,6 +1,7 @@
 import { t } from "@/i18n";
 import { formatAgeRange, formatPriceRange } from "@/utils/search/filter-text";
-import { toggleItem, type FilterGroup, type SearchFilters } from "@/utils/search/filters";
+import type { FilterGroup, SearchFilters } from "@/utils/search/filters";
+import { toggleItem } from "@/utils/toggle-item";
 
 export interface ActiveFilter {
   group: FilterGroup;

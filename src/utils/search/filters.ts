@@ -23,10 +23,6 @@ export type FilterGroup = (typeof FILTER_GROUPS)[number];
 /** The end of the age slider, where the maximum means "no limit". */
 export const AGE_SLIDER_MAX_MONTHS = 36;
 
-export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
-  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-}
-
 export function isPriceSort(sort: ListingSort): boolean {
   return sort === "price_asc" || sort === "price_desc";
 }
