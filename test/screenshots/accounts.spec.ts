@@ -8,7 +8,7 @@ const SCREENS = [
   { name: "me-keeper", userKey: "keeper", path: "/me", text: "Saved searches" },
   { name: "profile", userKey: "fern", path: "/settings/profile", text: "Change photo" },
   { name: "password", userKey: "fern", path: "/settings/password", text: "Change your password" },
-  { name: "display", userKey: "fern", path: "/settings/display", text: "Kilometres" },
+  { name: "display", userKey: "fern", path: "/settings/display", text: "Kilometers" },
   { name: "about", userKey: "fern", path: "/settings/about", text: "GeoNames" },
   { name: "delete-account", userKey: "fern", path: "/settings/delete-account", text: "What stays" },
 ];

@@ -3,7 +3,7 @@ import { expect, test } from "../e2e/support/fixtures";
 import { createKeeper, getDemoUser, openAppAs } from "../e2e/support/users";
 
 const OUTCOME_TEXTS = [
-  ["cancelled", "Purchase cancelled"],
+  ["cancelled", "Purchase canceled"],
   ["failed", "The store couldn’t complete that"],
   ["unavailable", "Purchases aren’t available"],
 ] as const;

@@ -51,7 +51,7 @@ it("shows the tier that the server grants for a purchase", async () => {
 });
 
 it.each([
-  ["cancelled", /Purchase cancelled/],
+  ["cancelled", /Purchase canceled/],
   ["failed", /The store couldn’t complete that/],
 ] as const)("reports a %s purchase", async (purchaseStatus, expectedText) => {
   const billing = createFakeBilling();
