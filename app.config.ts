@@ -1,6 +1,8 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidColorsNight, withAndroidStyles } from "expo/config-plugins";
 
 const BRAND_COLOR = "#24513C";
+const DARK_BRAND_COLOR = "#A3D0A6";
 const LINK_PATH_PREFIXES = ["/b/", "/l/", "/a/"];
 
 /** `assetDirectory` is relative to the project root, which is `dev/` for the dev entry. */
@@ -14,15 +16,25 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     platforms: ["ios", "android"],
     orientation: "portrait",
     userInterfaceStyle: "automatic",
+    primaryColor: BRAND_COLOR,
     icon: `${assetDirectory}/icon.png`,
     ios: {
       bundleIdentifier: "app.lamella",
       associatedDomains: [`applinks:${linkHost}`],
       config: { usesNonExemptEncryption: false },
+      // The share sheet needs this text for Save Image.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: "Save a breeder’s QR card to your photos." },
     },
     android: {
       package: "app.lamella",
       allowBackup: false,
+      // Libraries add these. WRITE_EXTERNAL_STORAGE stays, because the camera needs it before Android 10.
+      blockedPermissions: [
+        "android.permission.ACCESS_FINE_LOCATION",
+        "android.permission.ACCESS_WIFI_STATE",
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
       adaptiveIcon: {
         foregroundImage: `${assetDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
@@ -62,7 +74,9 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationWhenInUsePermission: "Find breeders near you. Lamella keeps only your approximate area.",
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          locationFullAccuracyPermission: false,
           motionUsagePermission: false,
+          isIosReducedAccuracyByDefault: true,
         },
       ],
       ["expo-secure-store", { faceIDPermission: false }],
@@ -74,7 +88,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
         },
       ],
-      "expo-localization",
+      // The text is English, so a right-to-left system language must not mirror the layout.
+      ["expo-localization", { supportsRTL: false }],
     ],
     extra: {
       hasMapsKey: {
@@ -86,4 +101,22 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig("./assets");
+/** Android's alerts, date picker and text selection use the theme's accent color, which is teal by default. */
+function withAndroidAccentColor(config: ExpoConfig): ExpoConfig {
+  const { Colors, Styles } = AndroidConfig;
+  const styledConfig = withAndroidStyles(config, (mod) => {
+    const accentItem = {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name: "colorAccent",
+      value: "@color/colorPrimary",
+    };
+    return { ...mod, modResults: Styles.assignStylesValue(mod.modResults, accentItem) };
+  });
+  return withAndroidColorsNight(styledConfig, (mod) => ({
+    ...mod,
+    modResults: Colors.assignColorValue(mod.modResults, { name: "colorPrimary", value: DARK_BRAND_COLOR }),
+  }));
+}
+
+export default withAndroidAccentColor(createAppConfig("./assets"));
