@@ -12,7 +12,9 @@ export function getDevApiUrl(host: string): string {
   return globalThis.lamellaApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_API_PORT}`;
 }
 
-export function registerDevApp(services: Omit<Services, "billing" | "push">): void {
-  globalThis.lamellaFakes = { billing: createFakeBilling(), push: createFakePush() };
-  registerRootComponent(createApp({ ...services, ...globalThis.lamellaFakes }));
+/** Billing is always the fake. A phone keeps its own `push`, so that a development build shows notifications. */
+export function registerDevApp(services: Omit<Services, "billing" | "push"> & Partial<Pick<Services, "push">>): void {
+  const fakes = { billing: createFakeBilling(), push: createFakePush() };
+  globalThis.lamellaFakes = fakes;
+  registerRootComponent(createApp({ ...services, billing: fakes.billing, push: services.push ?? fakes.push }));
 }
