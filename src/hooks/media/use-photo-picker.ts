@@ -38,8 +38,9 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: LocalPhoto[]
   const account = useAccount();
 
   /** Resolves to the stored photo, or to the text of its problem. */
-  async function storeAsset(asset: ImagePickerAsset): Promise<LocalPhoto | string> {
-    if ((asset.fileSize ?? 0) > MAX_PHOTO_BYTES) return t("media.tooLarge");
+  async function storeAsset(asset: ImagePickerAsset, source: PhotoSource): Promise<LocalPhoto | string> {
+    // The user cannot make the camera's file smaller, and only its downscaled copy is uploaded.
+    if (source === "library" && (asset.fileSize ?? 0) > MAX_PHOTO_BYTES) return t("media.tooLarge");
     return storeLocalPhoto(files, account.id, asset.uri).catch(() => t("media.unreadable"));
   }
 
@@ -59,7 +60,7 @@ export function usePhotoPicker(maxCount: number, onPicked: (photos: LocalPhoto[]
     const problems: string[] = [];
     // One at a time, because a decoded photo can take 200 MB.
     for (const asset of assets ?? []) {
-      const outcome = photos.length < maxCount ? await storeAsset(asset) : t("media.overLimit");
+      const outcome = photos.length < maxCount ? await storeAsset(asset, source) : t("media.overLimit");
       if (typeof outcome !== "string") photos.push(outcome);
       else
         problems.push(asset.fileName ? t("media.namedProblem", { name: asset.fileName, problem: outcome }) : outcome);
