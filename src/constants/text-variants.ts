@@ -7,6 +7,9 @@ import { Solway_800ExtraBold } from "@expo-google-fonts/solway/800ExtraBold";
 import { SpaceMono_700Bold } from "@expo-google-fonts/space-mono/700Bold";
 import type { TextStyle } from "react-native";
 
+/** Text grows with the system font size up to this size, so that a long word in a title still fits a line. */
+const MAX_SCALED_FONT_SIZE = 44;
+
 // One family for each weight: Android falls back to the system font when `fontWeight` is set.
 export const fontAssets = {
   Figtree_400Regular,
@@ -52,3 +55,7 @@ export const textVariants = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
+
+export function getMaxFontScale(variant: TextVariant): number {
+  return MAX_SCALED_FONT_SIZE / textVariants[variant].fontSize;
+}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { ScrollToFieldContext } from "@/components/forms/form-body";
 import { AppText } from "@/components/ui/app-text";
 import { spacingScale } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/use-announcement";
 
 /** Binds a field component to a form field whose value has the type `Value`. */
 export interface FieldBinding<Values extends FieldValues, Output, Value> {
@@ -27,6 +28,7 @@ export function FieldFrame({ ref, label, hint, errorText, children }: FieldFrame
   const viewRef = useRef<ComponentRef<typeof View>>(null);
   const scrollToField = use(ScrollToFieldContext);
   useImperativeHandle(ref, () => ({ focus: () => viewRef.current && scrollToField?.(viewRef.current) }));
+  useAnnouncement(errorText);
 
   const footnote = errorText ?? hint;
   return (

@@ -14,7 +14,7 @@ import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { VStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";
-import { radiusScale, spacingScale } from "@/constants/layout";
+import { LARGE_FONT_SCALE, radiusScale, spacingScale } from "@/constants/layout";
 import { usePhotoPicker } from "@/hooks/media/use-photo-picker";
 import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
 import { useDisclosure } from "@/hooks/use-disclosure";
@@ -90,7 +90,7 @@ export function PhotoField<Values extends FieldValues, Output>({
               ) : (
                 <Icon name="camera-outline" size={24} color="brand" />
               )}
-              <AppText variant="badge" color="brand" align="center">
+              <AppText variant="badge" color="brand" align="center" maxFontSizeMultiplier={LARGE_FONT_SCALE}>
                 {t("media.addPhoto")}
               </AppText>
             </Touchable>

@@ -1,7 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { Modal, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { PhotoDraft } from "@/api/upload-photo";
@@ -9,6 +8,7 @@ import { PhotoCounter } from "@/components/media/photo-counter";
 import { PhotoPager } from "@/components/media/photo-pager";
 import { ZoomablePhoto } from "@/components/media/zoomable-photo";
 import { IconButton } from "@/components/ui/icon-button";
+import { OverlayModal } from "@/components/ui/overlay-modal";
 import { HStack } from "@/components/ui/stack";
 import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { t } from "@/i18n";
@@ -26,34 +26,31 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const [isZoomed, setIsZoomed] = useState(false);
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <OverlayModal isOpen onClose={onClose} backgroundColor="black">
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.viewer}>
-        <PhotoPager
-          photos={photos}
-          initialIndex={initialIndex}
-          isScrollEnabled={!isZoomed}
-          onIndexChange={setVisibleIndex}
-          renderPhoto={(photo, index) => (
-            <ZoomablePhoto
-              photo={photo}
-              label={t("media.photoOfCount", { position: index + 1, total: photos.length })}
-              isZoomed={isZoomed}
-              onZoomChange={setIsZoomed}
-              onClose={onClose}
-            />
-          )}
-        />
-        <HStack justify="space-between" style={[styles.header, { top: insets.top + spacingScale.md }]}>
-          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-          <PhotoCounter index={visibleIndex} total={photos.length} />
-        </HStack>
-      </GestureHandlerRootView>
-    </Modal>
+      <PhotoPager
+        photos={photos}
+        initialIndex={initialIndex}
+        isScrollEnabled={!isZoomed}
+        onIndexChange={setVisibleIndex}
+        renderPhoto={(photo, index) => (
+          <ZoomablePhoto
+            photo={photo}
+            label={t("media.photoOfCount", { position: index + 1, total: photos.length })}
+            isZoomed={isZoomed}
+            onZoomChange={setIsZoomed}
+            onClose={onClose}
+          />
+        )}
+      />
+      <HStack justify="space-between" style={[styles.header, { top: insets.top + spacingScale.md }]}>
+        <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        <PhotoCounter index={visibleIndex} total={photos.length} />
+      </HStack>
+    </OverlayModal>
   );
 }
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: "black" },
   header: { position: "absolute", left: SCREEN_MARGIN, right: SCREEN_MARGIN },
 });

@@ -1,7 +1,8 @@
 import Constants from "expo-constants";
+import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
-import MapView, { Circle, Marker, PROVIDER_GOOGLE, type MapStyleElement } from "react-native-maps";
+import MapView, { Circle, Marker, PROVIDER_GOOGLE, type MapMarker, type MapStyleElement } from "react-native-maps";
 
 import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
 import type { ColorTokens } from "@/constants/colors";
@@ -34,8 +35,12 @@ function buildMapStyle(colors: ColorTokens, waterColor: string): MapStyleElement
 export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {
   const colors = useColorTokens();
   const colorSchemeName = useColorSchemeName();
+  const navigation = useNavigation();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+
+  // From iOS 26 a swipe anywhere on the screen goes back, which competes with panning the map.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   useEffect(() => {
     if (isReady) mapRef.current?.animateToRegion(calculateMapRegion(center, radiusKm));
@@ -81,9 +86,17 @@ interface PinMarkerProps {
 }
 
 function PinMarker({ pin, isSelected, onSelect }: PinMarkerProps) {
+  const markerRef = useRef<MapMarker>(null);
   const [isDrawn, setIsDrawn] = useState(false);
+
+  // Android stops tracking after a few frames, usually before the photo has loaded.
+  useEffect(() => {
+    if (isDrawn) markerRef.current?.redraw();
+  }, [isDrawn]);
+
   return (
     <Marker
+      ref={markerRef}
       accessibilityLabel={t("nearby.pin", { name: pin.name })}
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       anchor={CENTER_ANCHOR}

@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
-import { TextInput } from "react-native";
+import { Platform, TextInput } from "react-native";
 
-import { textVariants } from "@/constants/text-variants";
+import { getMaxFontScale, textVariants } from "@/constants/text-variants";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 export type AppTextInputProps = ComponentProps<typeof TextInput>;
@@ -13,6 +13,9 @@ export function AppTextInput({ style, ...props }: AppTextInputProps) {
     <TextInput
       placeholderTextColor={colors.mutedForeground}
       cursorColor={colors.brand}
+      // iOS colors its cursor with this. Android would paint the selection opaque.
+      selectionColor={Platform.OS === "ios" ? colors.brand : undefined}
+      maxFontSizeMultiplier={getMaxFontScale("input")}
       style={[textVariants.input, { color: colors.foreground }, style]}
       {...props}
     />

@@ -1,5 +1,3 @@
-import { useIsFocused } from "expo-router";
-import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/app-text";
 import { ConnectionBanner } from "@/components/ui/connection-banner";
 import { FooterBar } from "@/components/ui/footer-bar";
+import { LightStatusBar } from "@/components/ui/light-status-bar";
 import { PullToRefresh } from "@/components/ui/pull-to-refresh";
 import { BackButton } from "@/components/ui/screen";
 import { Scrim } from "@/components/ui/scrim";
@@ -33,14 +32,13 @@ interface HeroScreenProps {
 export function HeroScreen({ title, hero, actions, footer, isOverlapping, onRefresh, children }: HeroScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapseOffset = heroHeight - insets.top - MIN_VISIBLE_HERO_HEIGHT;
 
   return (
     <View style={styles.screen}>
-      {isFocused && !isCollapsed && <StatusBar style="light" />}
+      {!isCollapsed && <LightStatusBar />}
       <View style={[styles.header, isCollapsed && styles.opaqueHeader, { paddingTop: insets.top }]}>
         <HStack gap="sm" style={styles.headerRow}>
           <BackButton />
@@ -52,6 +50,8 @@ export function HeroScreen({ title, hero, actions, footer, isOverlapping, onRefr
         <ConnectionBanner />
       </View>
       <ScrollView
+        // Also governs a sheet in `children`, whose first tap would otherwise only close the keyboard.
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={(event) => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} progressViewOffset={insets.top} />}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { TextButton } from "@/components/ui/text-button";
 import { toneColors, type Tone } from "@/constants/colors";
 import { radiusScale, spacingScale } from "@/constants/layout";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 
 interface NoticeProps {
@@ -19,8 +20,10 @@ interface NoticeProps {
 export function Notice({ text, title, tone = "accent", icon = "alert-circle-outline", action }: NoticeProps) {
   const colors = useColorTokens();
   const { text: color, tint } = toneColors[tone];
+  const isError = tone === "destructive";
+  useAnnouncement(isError ? text : undefined);
   return (
-    <View role={tone === "destructive" ? "alert" : "status"} style={[styles.notice, { backgroundColor: colors[tint] }]}>
+    <View role={isError ? "alert" : "status"} style={[styles.notice, { backgroundColor: colors[tint] }]}>
       <Icon name={icon} size={18} color={color} />
       <View style={styles.body}>
         {title ? (

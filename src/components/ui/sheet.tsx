@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { GestureDetector, GestureHandlerRootView, usePanGesture } from "react-native-gesture-handler";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,10 +8,11 @@ import { scheduleOnRN } from "react-native-worklets";
 
 import { AppText } from "@/components/ui/app-text";
 import { FooterBar } from "@/components/ui/footer-bar";
+import { OverlayModal } from "@/components/ui/overlay-modal";
 import { HStack } from "@/components/ui/stack";
-import { WindowInsetsScope } from "@/components/ui/window-insets";
+import { useWindowInsets } from "@/components/ui/window-insets";
 import { radiusScale, SCREEN_MARGIN, spacingScale } from "@/constants/layout";
-import { createStylesHook } from "@/hooks/use-color-tokens";
+import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 
 const ENTER_DISTANCE = 320;
@@ -38,30 +39,22 @@ interface SheetProps extends SheetState {
 
 export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps) {
   const styles = useStyles();
+  const colors = useColorTokens();
+  const insets = useWindowInsets();
+  const { onClose } = panelProps;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      visible={isOpen}
-      onRequestClose={panelProps.onClose}
-      onDismiss={onDismiss}
-    >
-      <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable
-          role="button"
-          aria-label={t("common.dismiss")}
-          onPress={() => panelProps.onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
-          <WindowInsetsScope>
-            <SheetPanel {...panelProps} />
-          </WindowInsetsScope>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <OverlayModal isOpen={isOpen} onClose={onClose} onDismiss={onDismiss} backgroundColor={colors.backdrop}>
+      <Pressable
+        role="button"
+        aria-label={t("common.dismiss")}
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      {/* The keyboard covers the panel's padding for the home indicator. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.keyboardArea}>
+        <SheetPanel {...panelProps} />
+      </KeyboardAvoidingView>
+    </OverlayModal>
   );
 }
 
@@ -124,7 +117,6 @@ function SheetPanel({ title, accessory, footer, isFullHeight, onClose, children 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   keyboardArea: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   panel: {
     flexShrink: 1,

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
@@ -18,7 +19,10 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast type="app" position="bottom" bottomOffset={insets.bottom + BOTTOM_CLEARANCE} config={toastConfig} />;
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
+  return <Toast type="app" position="bottom" bottomOffset={bottomOffset} config={toastConfig} />;
 }
 
 function ToastCard({ text, isError, action }: ToastContent) {

@@ -8,7 +8,11 @@ export function WindowInsetsProvider({ children }: { children: ReactNode }) {
   return <WindowInsetsContext value={useSafeAreaInsets()}>{children}</WindowInsetsContext>;
 }
 
+export function useWindowInsets(): EdgeInsets {
+  return use(WindowInsetsContext);
+}
+
 /** Gives the content of a modal, which covers the tab bar, the window's insets. */
 export function WindowInsetsScope({ children }: { children: ReactNode }) {
-  return <SafeAreaInsetsContext value={use(WindowInsetsContext)}>{children}</SafeAreaInsetsContext>;
+  return <SafeAreaInsetsContext value={useWindowInsets()}>{children}</SafeAreaInsetsContext>;
 }

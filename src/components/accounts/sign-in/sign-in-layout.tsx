@@ -1,5 +1,4 @@
 import { Image } from "expo-image";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import geckoPicture from "@/assets/sign-in-gecko.jpg";
 import { AppText } from "@/components/ui/app-text";
 import { IconButton } from "@/components/ui/icon-button";
+import { LightStatusBar } from "@/components/ui/light-status-bar";
 import { Scrim } from "@/components/ui/scrim";
 import { radiusScale, SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { createStylesHook } from "@/hooks/use-color-tokens";
@@ -26,7 +26,7 @@ export function SignInLayout({ onBack, children }: { onBack?: () => void; childr
   const heroHeight = Math.max(MIN_HERO_HEIGHT, useWindowDimensions().height - insets.bottom - PANEL_HEIGHT);
   return (
     <View style={styles.screen}>
-      <StatusBar style="light" />
+      <LightStatusBar />
       <KeyboardAwareScrollView bottomOffset={CARET_CLEARANCE} bounces={false} keyboardShouldPersistTaps="handled">
         <View style={[styles.hero, { minHeight: heroHeight, paddingTop: insets.top + spacingScale.md }]}>
           <Image alt="" source={geckoPicture} contentPosition="bottom" style={StyleSheet.absoluteFill} />

@@ -1,0 +1,9 @@
+import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+
+/** Makes a screen reader say `text` when it appears or changes. On a phone, `role="alert"` alone announces nothing. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
