@@ -1,6 +1,4 @@
-from datetime import date
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from lamella.breeding.dates import check_hatch_after_lay, check_not_future
 from lamella.breeding.edits import RecordEdit
@@ -9,6 +7,7 @@ from lamella.breeding.limits import check_records_writable
 from lamella.breeding.lookup import get_live_record, get_record
 from lamella.breeding.models import Animal, Clutch, Egg, EggStatus
 from lamella.breeding.schemas import EggUpdate
+from lamella.core.local_date import get_local_date
 
 
 def patch_egg(edit: RecordEdit, *, egg_id: UUID, values: EggUpdate) -> Egg:
@@ -29,7 +28,7 @@ def _is_repeated_edit(egg: Egg, values: EggUpdate) -> bool:
 
 
 def _set_hatched(edit: RecordEdit, *, egg: Egg, clutch: Clutch, values: EggUpdate) -> None:
-    hatched_on = values.hatched_on or max(_get_owner_date(edit), clutch.laid_on)
+    hatched_on = values.hatched_on or max(get_local_date(edit.now, time_zone=edit.owner.time_zone), clutch.laid_on)
     check_not_future(hatched_on, now=edit.now, field_name="hatchedOn")
     check_hatch_after_lay(laid_on=clutch.laid_on, hatched_on=hatched_on, field_name="hatchedOn")
     check_records_writable(edit)
@@ -49,7 +48,3 @@ def _set_unhatched(edit: RecordEdit, *, egg: Egg, clutch: Clutch, status: EggSta
     edit.apply_changes(egg, {"status": status, "hatched_on": None, "hatched_animal_id": None})
     if status == EggStatus.INCUBATING:
         edit.apply_changes(egg, {"expected_hatch": clutch.expected_hatch})
-
-
-def _get_owner_date(edit: RecordEdit) -> date:
-    return edit.now.astimezone(ZoneInfo(edit.owner.time_zone)).date()

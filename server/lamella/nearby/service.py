@@ -6,7 +6,7 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, Integer, and_, cast, func, or_, select, tuple_
 from sqlalchemy.orm import Session
 
-from lamella.accounts.models import User
+from lamella.accounts.models import HAS_PUBLIC_SHOP, User
 from lamella.breeders.summaries import load_breeder_summaries
 from lamella.core.pagination import Page, decode_cursor, split_page
 from lamella.core.runtime import Transaction
@@ -49,7 +49,7 @@ def _find_nearest_locations(session: Session, parameters: NearbyParameters) -> l
     distance_meters = _build_distance_expression(center).label("distance_meters")
     statement = (
         select(distance_meters, User.id, User.lat, User.lng)
-        .where(User.is_breeder, ~User.hidden)
+        .where(HAS_PUBLIC_SHOP)
         .order_by(distance_meters, User.id)
         .limit(parameters.limit + 1)
     )

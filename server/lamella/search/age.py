@@ -1,14 +1,9 @@
 """Converts ages in whole calendar months to hatch dates. The app's `calculateAgeMonths` is the inverse."""
 
 from calendar import monthrange
-from datetime import date, datetime
-from zoneinfo import ZoneInfo
+from datetime import date
 
 MONTHS_PER_YEAR = 12
-
-
-def get_local_date(now: datetime, *, time_zone: str) -> date:
-    return now.astimezone(ZoneInfo(time_zone)).date()
 
 
 def get_month_index(calendar_date: date) -> int:

@@ -13,18 +13,18 @@ from sqlalchemy import select
 
 from lamella.accounts.models import User
 from lamella.breeding.models import Animal
-from lamella.catalog.service import SPECIES_BY_ID
+from lamella.catalog.service import get_species_name
+from lamella.core.local_date import get_local_date
 from lamella.core.runtime import Runtime, Transaction
 from lamella.listings.models import Listing
 from lamella.notifications.models import NotificationKind
 from lamella.notifications.service import notify_users
-from lamella.search.age import get_local_date
 from lamella.search.alert_candidates import list_candidates
 from lamella.search.criteria import build_criteria
 from lamella.search.index_rows import ListingDocument
 from lamella.search.index_scans import select_matching_ids
 from lamella.search.indexing import load_visible_documents
-from lamella.search.models import ListingAlert
+from lamella.search.models import ListingAlert, SearchListing
 from lamella.search.schemas import ListingFilters
 
 LISTING_BATCH_SIZE = 10
@@ -83,10 +83,14 @@ def _split_filters(filters: dict[str, JsonValue]) -> list[str]:
 
 
 def _notify_recipients(transaction: Transaction, *, listing_id: UUID, user_ids: list[UUID]) -> None:
-    statement = (
-        select(Animal, User).join(Listing, Listing.animal_id == Animal.id).join(User, User.id == Animal.owner_id)
-    )
-    animal, breeder = transaction.session.execute(statement.where(Listing.id == listing_id)).one()
+    session = transaction.session
+    # The listing can have left Discover during the matching. Every such write locks the breeder, so it either
+    # precedes the second statement or waits for the commit, and then finds these notifications.
+    breeder_id = select(Listing.breeder_id).where(Listing.id == listing_id).scalar_subquery()
+    breeder = session.scalar(select(User).where(User.id == breeder_id).with_for_update(read=True))
+    animal = session.scalar(select(Animal).join(Listing).join(SearchListing).where(Listing.id == listing_id))
+    if animal is None:
+        return
     notify_users(
         transaction,
         user_ids=user_ids,
@@ -100,6 +104,5 @@ def _notify_recipients(transaction: Transaction, *, listing_id: UUID, user_ids: 
 
 def _describe_animal(animal: Animal) -> str:
     """Return the morphs and the species of `animal`: `Lilly White het Axanthic · Crested gecko`."""
-    species = SPECIES_BY_ID.get(animal.species)
-    species_name = species.name if species else animal.species
+    species_name = get_species_name(animal.species)
     return f"{' '.join(animal.morphs)} · {species_name}" if animal.morphs else species_name

@@ -8,8 +8,9 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
+from lamella.core.local_date import get_local_date
 from lamella.core.runtime import Transaction
-from lamella.search.age import calculate_latest_hatch_date, get_local_date
+from lamella.search.age import calculate_latest_hatch_date
 from lamella.search.currencies import find_commonest_currency
 from lamella.search.keys import build_key, build_species_key, resolve_morph_name
 from lamella.search.schemas import FilterParameters, ListingFilters, MorphMatch

@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 from hypothesis import given, settings, strategies
 
+from lamella.search import alerts
 from lamella.search.alerts import send_listing_alerts
 from tests.support.concurrency import map_concurrently
 from tests.support.listings import create_listing, update_listing
@@ -106,5 +107,20 @@ def test_listing_withdrawn_before_job_does_not_alert(keeper, breeder):
     save_search(keeper)
 
     create_listing(breeder, status="withdrawn")
+
+    assert collect_alerted_ids(keeper) == []
+
+
+def test_listing_withdrawn_during_job_does_not_alert(monkeypatch, keeper, breeder):
+    save_search(keeper)
+    listing = create_listing(breeder)
+    find_recipients = alerts._find_recipients
+
+    def find_recipients_and_withdraw(*arguments, **options):
+        recipients = find_recipients(*arguments, **options)
+        update_listing(breeder, listing, status="withdrawn")
+        return recipients
+
+    monkeypatch.setattr(alerts, "_find_recipients", find_recipients_and_withdraw)
 
     assert collect_alerted_ids(keeper) == []
