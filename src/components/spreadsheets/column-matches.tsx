@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import type { ImportColumn, ImportField } from "@/api/schema";
 import { ActionSheet } from "@/components/ui/action-sheet";
 import { AppText } from "@/components/ui/app-text";
@@ -9,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { HStack } from "@/components/ui/stack";
-import { useDisclosure } from "@/hooks/use-disclosure";
+import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 import { joinWithCommas, joinWithDots } from "@/utils/join-text";
 import { isColumnLeftOut } from "@/utils/spreadsheets/import-columns";
@@ -42,22 +40,16 @@ interface ColumnMatchesProps {
 
 /** The matched and the left-out columns. Each opens the choice of its field. */
 export function ColumnMatches({ columns, onChange }: ColumnMatchesProps) {
-  const fieldSheet = useDisclosure();
-  const [selectedIndex, setSelectedIndex] = useState(0);
-  const selectedColumn = columns[selectedIndex];
+  const { item: selectedColumn, sheetState, openItem } = useItemDisclosure<ImportColumn>();
+  const selectedIndex = columns.findIndex((column) => column.letter === selectedColumn?.letter);
   const matchedColumns = columns.filter((column) => column.field !== "ignored");
   const leftOutColumns = columns.filter(isColumnLeftOut);
-
-  function selectColumn(column: ImportColumn): void {
-    setSelectedIndex(columns.indexOf(column));
-    fieldSheet.onOpen();
-  }
 
   return (
     <>
       {matchedColumns.length > 0 && (
         <ContentSection title={t("spreadsheets.columns.matched")}>
-          <ColumnRows columns={matchedColumns} onSelect={selectColumn} />
+          <ColumnRows columns={matchedColumns} onSelect={openItem} />
         </ContentSection>
       )}
       {leftOutColumns.length > 0 && (
@@ -65,12 +57,12 @@ export function ColumnMatches({ columns, onChange }: ColumnMatchesProps) {
           <AppText variant="caption" color="mutedForeground">
             {t("spreadsheets.columns.leftOutHint")}
           </AppText>
-          <ColumnRows columns={leftOutColumns} onSelect={selectColumn} />
+          <ColumnRows columns={leftOutColumns} onSelect={openItem} />
         </ContentSection>
       )}
       {selectedColumn && (
         <ActionSheet
-          {...fieldSheet}
+          {...sheetState}
           title={t("spreadsheets.columns.sheetTitle", { column: formatColumnName(selectedColumn) })}
           actions={FIELD_CHOICES.map((field) => ({
             label: t(`spreadsheets.fields.${field}`),
