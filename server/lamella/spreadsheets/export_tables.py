@@ -11,7 +11,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from lamella.breeding.models import Animal, Clutch, Egg, EggStatus, Pairing
-from lamella.catalog.service import SPECIES_BY_ID
+from lamella.catalog.service import get_species_name
 from lamella.spreadsheets.cell_text import DELETED_ANIMAL_NAME, DELETED_STATUS
 from lamella.spreadsheets.morph_lists import join_exported_morphs
 
@@ -78,10 +78,9 @@ def iterate_animal_table(records: OwnerRecords) -> Iterator[ExportRow]:
         *("Sire", "Dam", "External sire", "External dam", "Notes", "Animal ID", "Sire ID", "Dam ID"),
     )
     for animal in _list_exported_animals(records.animals):
-        species = SPECIES_BY_ID.get(animal.species)
         yield (
             records.get_name(animal.id),
-            species.name if species else animal.species,
+            get_species_name(animal.species),
             animal.sex.capitalize(),
             join_exported_morphs(animal.morphs),
             animal.hatch_date,
