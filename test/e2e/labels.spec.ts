@@ -4,6 +4,7 @@ import type { Page } from "@playwright/test";
 
 import { disconnectFromApi } from "./support/connection";
 import { expect, test } from "./support/fixtures";
+import { seedLargeCollection } from "./support/large-collection";
 import { seedListing } from "./support/listings";
 import {
   AWKWARD_LABEL_FIELDS,
@@ -94,6 +95,19 @@ test("a job that starts at the last label continues on the next sheet", async ({
   const printedPages = await scanPrintedPages(await openPrintedDocument(page));
 
   expect(printedPages.map(({ qrTexts }) => qrTexts.length)).toEqual([1, 2]);
+});
+
+test("the preview of 500 labels draws only those near the screen", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl, { tier: "pro" });
+  await seedLargeCollection(page, breeder, { animalCount: 500, eggCount: 10 });
+  await openAppAs(page, breeder, "/labels");
+  await page.getByRole("button", { name: "Choose animals" }).click();
+
+  await page.getByRole("button", { name: "Select all 500" }).click();
+  await page.getByRole("button", { name: "Done" }).click();
+
+  await expect(page.getByText("17 pages")).toBeVisible();
+  expect(await page.getByRole("img", { name: /QR code$/ }).count()).toBeLessThan(20);
 });
 
 test("a saved image has the QR code of the chosen label", async ({ page, apiUrl }) => {

@@ -23,7 +23,7 @@ test("choosing a pair", async ({ page, apiUrl }) => {
   await captureState(page, "No common ancestors recorded", "none-recorded");
 
   await page.route(`${apiUrl}/inbreeding?*`, () => undefined);
-  await chooseAnimal(page, "Choose its partner", "Juniper");
+  await chooseAnimal(page, "Choose its partner", "Clementine");
   await captureScreen(page, "inbreeding/loading");
   await disconnectFromApi(page, apiUrl);
   await captureState(page, "The check needs a connection", "offline");

@@ -37,7 +37,7 @@ export function useLabelSelection(initialIds: LabelIdsByKind): LabelSelection {
     selectedIds,
     suggestedIds: listSuggestedIds(records, kind, season),
     // The server that the app calls also serves its links.
-    labels: describeLabels(records, kind, selectedIds, apiUrl),
+    labels: describeLabels(records, selectedIds, apiUrl),
     setKind,
     toggleId: (id) => updateIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
     addIds: (addedIds) => updateIds((ids) => [...new Set([...ids, ...addedIds])]),

@@ -51,10 +51,8 @@ async function renderPages({ labels, paper, startIndex }: LabelJob): Promise<str
 }
 
 function renderFontRules({ name, base64 }: EmbeddedFont): string {
-  // The weight also applies to the system font that draws other scripts.
-  const weight = name === "regular" ? "normal" : "bold";
-  return `@font-face { font-family: "${name}"; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }
-.${name} { font-family: "${name}", sans-serif; font-weight: ${weight}; }`;
+  return `@font-face { font-family: "${name}"; src: url(data:font/ttf;base64,${base64}); }
+.${name} { font-family: "${name}", sans-serif; }`;
 }
 
 /** Each page is one SVG that fills the paper's width, because iOS does not print CSS millimeters at their true size. */

@@ -33,8 +33,8 @@ const LAST_FIT_STEP: FitStep = { scale: 0, maxLineCounts: { name: 2, morphs: 2, 
 const FIT_STEPS: FitStep[] = [
   ...[1, 0.9, 0.8, 0.7, 0].map((scale) => ({ scale })),
   { scale: 0, maxLineCounts: { name: 3, morphs: 5, facts: 2, parents: 2 } },
-  { scale: 0, maxLineCounts: { name: 2, morphs: 4, facts: 2, parents: 2 } },
-  { scale: 0, maxLineCounts: { name: 2, morphs: 3, facts: 2, parents: 2 } },
+  { scale: 0, maxLineCounts: { name: 2, morphs: 5, facts: 2, parents: 2 } },
+  { scale: 0, maxLineCounts: { name: 2, morphs: 5, facts: 2, parents: 1 } },
   { scale: 0, maxLineCounts: { name: 2, morphs: 3, facts: 2, parents: 1 } },
 ];
 

@@ -5,6 +5,7 @@ import type { LabelIdsByKind } from "@/hooks/labels/use-label-selection";
 import { getLabelPaperStore } from "@/state/labels/label-paper-store";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildPairWithClutch, preloadRecords } from "@/test/factories/records";
+import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 function renderLabels(initialIds: Partial<LabelIdsByKind>) {
@@ -12,27 +13,27 @@ function renderLabels(initialIds: Partial<LabelIdsByKind>) {
   return renderWithProviders(<LabelsScreen initialIds={{ animals: [], eggs: [], ...initialIds }} />);
 }
 
-async function pressControl(role: "button" | "radio" | "checkbox", name: string | RegExp): Promise<void> {
+async function pressOption(role: "radio" | "checkbox", name: string | RegExp): Promise<void> {
   await fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 it("adds only the search results with Select all", async () => {
   await renderLabels({});
-  await pressControl("button", "Choose animals");
+  await pressButton("Choose animals");
   await fireEvent.changeText(screen.getByRole("searchbox"), "pearl");
 
-  await pressControl("button", "Select all 1");
-  await pressControl("button", "Done");
+  await pressButton("Select all 1");
+  await pressButton("Done");
 
   expect(await screen.findByRole("img")).toHaveAccessibleName(/^Pearl/);
 });
 
 it("removes the label of a deselected egg", async () => {
   await renderLabels({ eggs: ["egg-1", "egg-2"] });
-  await pressControl("button", "Selected, 2 eggs");
+  await pressButton("Selected, 2 eggs");
 
-  await pressControl("checkbox", /^26-AP-1-1/);
-  await pressControl("button", "Done");
+  await pressOption("checkbox", /^26-AP-1-1/);
+  await pressButton("Done");
 
   expect(await screen.findByRole("img")).toHaveAccessibleName(/^26-AP-1-2/);
 });
@@ -40,20 +41,20 @@ it("removes the label of a deselected egg", async () => {
 it("remembers the paper", async () => {
   await renderLabels({});
 
-  await pressControl("button", /^Paper/);
-  await pressControl("button", /^DYMO 30252/);
+  await pressButton(/^Paper/);
+  await pressButton(/^DYMO 30252/);
 
   expect(getLabelPaperStore(buildAccount().id).getState()).toEqual({ paperId: "dymo_30252" });
 });
 
 it("resets the start position when the paper changes", async () => {
   await renderLabels({});
-  await pressControl("button", /^Start at/);
-  await pressControl("radio", /^Label 30,/);
-  await pressControl("button", "Done");
+  await pressButton(/^Start at/);
+  await pressOption("radio", /^Label 30,/);
+  await pressButton("Done");
 
-  await pressControl("button", /^Paper/);
-  await pressControl("button", /^Avery L7160/);
+  await pressButton(/^Paper/);
+  await pressButton(/^Avery L7160/);
 
   expect(screen.getByRole("button", { name: "Start at, Label 1" })).toBeOnTheScreen();
 });
@@ -62,7 +63,7 @@ it("reports a failed print job", async () => {
   const { services } = await renderLabels({ animals: ["atlas"] });
   services.printHtml.mockRejectedValue(new Error("Printer is offline"));
 
-  await pressControl("button", "Print 1 label");
+  await pressButton("Print 1 label");
 
   expect(await screen.findByText(/couldn’t be printed/)).toBeOnTheScreen();
   expect(services.printHtml).toHaveBeenCalledTimes(1);

@@ -1,14 +1,14 @@
 import type { RecordChanges } from "@/api/schema";
 import { buildAnimal, buildEgg, buildPairWithClutch, buildRecords } from "@/test/factories/records";
-import { describeLabels, listSuggestedIds, type LabelKind } from "@/utils/labels/label-subjects";
+import { describeLabels, listSuggestedIds } from "@/utils/labels/label-subjects";
 import { formatImageFileName, type LabelText } from "@/utils/labels/label-text";
 
-function describeRecord(lists: Partial<RecordChanges>, kind: LabelKind, id: string): LabelText[] {
-  return describeLabels(buildRecords(lists), kind, [id], "https://lamella.example");
+function describeRecord(lists: Partial<RecordChanges>, id: string): LabelText[] {
+  return describeLabels(buildRecords(lists), [id], "https://lamella.example");
 }
 
 it("describes an egg by its id, its dates and its parents", () => {
-  expect(describeRecord(buildPairWithClutch(), "eggs", "egg-2")).toEqual([
+  expect(describeRecord(buildPairWithClutch(), "egg-2")).toEqual([
     {
       url: "https://lamella.example/a/egg-2",
       name: "26-AP-1-2",
@@ -23,9 +23,7 @@ it("gives a hatched egg the label of its hatchling", () => {
   const animals = [buildAnimal({ id: "egg-1", name: "Sprout" })];
   const eggs = [buildEgg({ status: "hatched", hatchedOn: "2026-07-01", hatchedAnimalId: "egg-1" })];
 
-  expect(describeRecord({ ...buildPairWithClutch(), animals, eggs }, "eggs", "egg-1")).toMatchObject([
-    { name: "Sprout" },
-  ]);
+  expect(describeRecord({ ...buildPairWithClutch(), animals, eggs }, "egg-1")).toMatchObject([{ name: "Sprout" }]);
 });
 
 it.each([
@@ -33,13 +31,13 @@ it.each([
   [{ externalSire: "Zeus" }, "Zeus × Unknown"],
   [{ sireId: "deleted", externalDam: "Hera" }, "Deleted animal × Hera"],
 ])("names the parents %j as %s", (parentFields, expectedText) => {
-  const labels = describeRecord({ animals: [buildAnimal(parentFields)] }, "animals", "animal-1");
+  const labels = describeRecord({ animals: [buildAnimal(parentFields)] }, "animal-1");
 
   expect(labels).toMatchObject([{ parents: expectedText }]);
 });
 
 it("has no label for an unknown id", () => {
-  expect(describeRecord({}, "animals", "animal-1")).toEqual([]);
+  expect(describeRecord({}, "animal-1")).toEqual([]);
 });
 
 it("suggests only the active hatchlings of the season", () => {
@@ -54,7 +52,7 @@ it("suggests only the active hatchlings of the season", () => {
 });
 
 it("keeps path separators out of an image's file name", () => {
-  const labels = describeRecord({ animals: [buildAnimal({ name: "26/AP #5" })] }, "animals", "animal-1");
+  const labels = describeRecord({ animals: [buildAnimal({ name: "26/AP #5" })] }, "animal-1");
 
   expect(labels.map(formatImageFileName)).toEqual(["label-26-AP-5.png"]);
 });
