@@ -1,7 +1,3 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
-
 import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
@@ -10,6 +6,9 @@ import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";
 import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
 import { CIRCLE_FRACTION, KM_PER_DEGREE } from "@/utils/nearby/map-region";
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
 
 /** Draws the circle and the pins at their true positions, with north at the top and without map tiles. */
 export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {

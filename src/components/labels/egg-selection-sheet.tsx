@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { SelectionMark } from "@/components/ui/selection-mark";
 import { SelectionBar } from "@/components/labels/selection-bar";
 import { EggIllustration } from "@/components/season/egg-illustration";
 import { AppText } from "@/components/ui/app-text";
@@ -9,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyMessage } from "@/components/ui/empty-message";
 import { RecyclingList } from "@/components/ui/recycling-list";
 import { SearchField } from "@/components/ui/search-field";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { VStack } from "@/components/ui/stack";
 import { Touchable } from "@/components/ui/touchable";

@@ -1,9 +1,9 @@
 import Svg, { Rect } from "react-native-svg";
 
-import { SelectionMark } from "@/components/ui/selection-mark";
 import { ContentSection } from "@/components/ui/content-section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { SelectionMark } from "@/components/ui/selection-mark";
 import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { useColorTokens } from "@/hooks/use-color-tokens";
 import { t } from "@/i18n";

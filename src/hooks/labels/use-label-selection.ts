@@ -5,6 +5,7 @@ import { useSelectedSeason } from "@/hooks/season/use-selected-season";
 import { useServices } from "@/hooks/use-services";
 import { describeLabels, listSuggestedIds, type LabelKind } from "@/utils/labels/label-subjects";
 import type { LabelText } from "@/utils/labels/label-text";
+import { toggleItem } from "@/utils/toggle-item";
 
 export type LabelIdsByKind = Record<LabelKind, string[]>;
 
@@ -39,7 +40,7 @@ export function useLabelSelection(initialIds: LabelIdsByKind): LabelSelection {
     // The server that the app calls also serves its links.
     labels: describeLabels(records, selectedIds, apiUrl),
     setKind,
-    toggleId: (id) => updateIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    toggleId: (id) => updateIds((ids) => toggleItem(ids, id)),
     addIds: (addedIds) => updateIds((ids) => [...new Set([...ids, ...addedIds])]),
     clearIds: () => updateIds(() => []),
   };
