@@ -25,7 +25,7 @@ interface PhotoFieldProps<Values extends FieldValues, Output> extends FieldBindi
   label?: string;
   hint?: string;
   maxCount: number;
-  shape?: "square" | "circle" | "wide";
+  shape?: "square" | "wide";
   /** The form saves to a queue that uploads later, so an upload that fails offline is no error. */
   isSavedOffline?: boolean;
 }
@@ -61,7 +61,7 @@ export function PhotoField<Values extends FieldValues, Output>({
   return (
     <FieldFrame ref={ref} label={label} hint={hint} errorText={fieldState.error?.message}>
       <VStack gap="sm">
-        <View style={[styles.tiles, shape === "circle" && styles.centeredTiles]}>
+        <View style={styles.tiles}>
           {photos.map((photo, index) => (
             <View key={getPhotoKey(photo)} style={[styles.tile, styles[shape]]}>
               <Touchable
@@ -106,10 +106,8 @@ export function PhotoField<Values extends FieldValues, Output>({
 
 const useStyles = createStylesHook((colors) => ({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacingScale.sm },
-  centeredTiles: { justifyContent: "center" },
   tile: { overflow: "hidden" },
   square: { width: 83, height: 83, borderRadius: radiusScale.thumbnail },
-  circle: { width: 104, height: 104, borderRadius: radiusScale.full },
   wide: { width: "100%", aspectRatio: 16 / 9, borderRadius: radiusScale.card },
   fill: { flex: 1 },
   addTile: { alignItems: "center", justifyContent: "center", gap: spacingScale.xs, backgroundColor: colors.brandTint },
