@@ -5,7 +5,6 @@ import { AnimalSelectionSheet } from "@/components/labels/animal-selection-sheet
 import { EggSelectionSheet } from "@/components/labels/egg-selection-sheet";
 import { LabelActions } from "@/components/labels/label-actions";
 import { LABEL_PANEL_PADDING, LabelDrawing } from "@/components/labels/label-drawing";
-import { LabelOptions } from "@/components/labels/label-options";
 import { NoLabelsMessage } from "@/components/labels/no-labels-message";
 import { AppText } from "@/components/ui/app-text";
 import { SectionHeading } from "@/components/ui/content-section";
@@ -19,6 +18,8 @@ import { createStylesHook } from "@/hooks/use-color-tokens";
 import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
 import { countPages } from "@/utils/labels/papers";
+
+import { PrintJobControls } from "./print-job-controls";
 
 export function LabelsScreen({ initialIds }: { initialIds: LabelIdsByKind }) {
   const styles = useStyles();
@@ -38,7 +39,7 @@ export function LabelsScreen({ initialIds }: { initialIds: LabelIdsByKind }) {
         getKey={(label) => label.url}
         header={
           <VStack gap="lg">
-            <LabelOptions selection={selection} paperSettings={paperSettings} onChoose={picker.onOpen} />
+            <PrintJobControls selection={selection} paperSettings={paperSettings} onChoose={picker.onOpen} />
             {hasLabels && <PreviewHeading pageCount={countPages(paper, labels.length, startIndex)} />}
           </VStack>
         }

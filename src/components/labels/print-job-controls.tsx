@@ -1,5 +1,3 @@
-import { PaperSheet } from "@/components/labels/paper-sheet";
-import { StartPositionSheet } from "@/components/labels/start-position-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -11,13 +9,16 @@ import { joinWithDots } from "@/utils/join-text";
 import { LABEL_KINDS } from "@/utils/labels/label-subjects";
 import { formatSheetCapacity, isSheetPaper } from "@/utils/labels/papers";
 
-interface LabelOptionsProps {
+import { PaperSheet } from "./paper-sheet";
+import { StartPositionSheet } from "./start-position-sheet";
+
+interface PrintJobControlsProps {
   selection: LabelSelection;
   paperSettings: PaperSettings;
   onChoose: () => void;
 }
 
-export function LabelOptions({ selection, paperSettings, onChoose }: LabelOptionsProps) {
+export function PrintJobControls({ selection, paperSettings, onChoose }: PrintJobControlsProps) {
   const paperSheet = useDisclosure();
   const startSheet = useDisclosure();
   const { kind, labels, setKind } = selection;
