@@ -29,5 +29,10 @@ jest.mock("expo-localization", () => ({
   getCalendars: () => [{ timeZone: "America/Los_Angeles" }],
 }));
 
+// Hermes lacks these, so code that needs one must fail here too.
+for (const name of ["DisplayNames", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat"]) {
+  Reflect.deleteProperty(Intl, name);
+}
+
 // A query's result then renders inside the `act` that caused it.
 notifyManager.setScheduler((callback) => void Promise.resolve().then(callback));
