@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import type { AnimalStatus } from "@/api/schema";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { useValueWhileFocused } from "@/hooks/use-value-while-focused";
 import { getAnimalListStore, type AnimalListPreferences } from "@/state/breeding/animal-list-store";
 import { groupMatchingAnimals, NO_ANIMAL_FILTERS, type AnimalFilters } from "@/utils/breeding/animal-filters";
 import { orderAnimals } from "@/utils/breeding/animal-search";
@@ -23,7 +24,7 @@ export interface AnimalList extends AnimalListPreferences {
 }
 
 export function useAnimalList(): AnimalList {
-  const { animals } = useBreedingRecords();
+  const { animals } = useValueWhileFocused(useBreedingRecords());
   const preferencesStore = getAnimalListStore(useAccount().id);
   const { order, layout } = useStore(preferencesStore);
   const [status, setStatus] = useState<AnimalStatus>("active");

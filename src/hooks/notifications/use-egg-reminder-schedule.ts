@@ -5,6 +5,7 @@ import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
 import { useTogglesQuery } from "@/hooks/notifications/use-notification-toggles";
 import { usePushPermission } from "@/hooks/notifications/use-push-permission";
 import { useCurrentDate } from "@/hooks/use-current-date";
+import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useServices } from "@/hooks/use-services";
 import { replaceEggReminders } from "@/state/notifications/egg-reminder-schedule";
 import { planEggReminders } from "@/utils/notifications/egg-reminders";
@@ -13,7 +14,8 @@ import { planEggReminders } from "@/utils/notifications/egg-reminders";
 export function useEggReminderSchedule(): void {
   const { push } = useServices();
   const { id: userId, isBreeder, timeZone } = useAccount();
-  const records = useBreedingRecords();
+  // Debounced, because a save and its sync change the records three times.
+  const records = useDebouncedValue(useBreedingRecords());
   const isToggleOn = useTogglesQuery().data?.eggs;
   const permission = usePushPermission();
   const currentDate = useCurrentDate();

@@ -1,6 +1,7 @@
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { useValueWhileFocused } from "@/hooks/use-value-while-focused";
 import { getSeasonIndex, type SeasonIndex } from "@/utils/season/season-index";
 
 export function useSeasonIndex(): SeasonIndex {
-  return getSeasonIndex(useBreedingRecords());
+  return getSeasonIndex(useValueWhileFocused(useBreedingRecords()));
 }
