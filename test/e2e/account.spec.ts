@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { submitCredentials } from "./support/sign-in";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("an unreachable server shows the banner over the cached profile", async ({ page, apiUrl }) => {
@@ -8,7 +9,7 @@ test("an unreachable server shows the banner over the cached profile", async ({ 
   await openAppAs(page, await createBreeder(apiUrl), "/me");
 
   await expect(page.getByRole("status").filter({ hasText: "You’re offline" })).toBeVisible();
-  await expect(page.getByText("Fern Hollow")).toBeVisible();
+  await expect(getVisibleText(page, "Fern Hollow")).toBeVisible();
 });
 
 test("the next user after a sign-out starts on Discover", async ({ page, apiUrl }) => {
@@ -30,7 +31,7 @@ test("a deleted account cannot sign in", async ({ page, apiUrl }) => {
   await page.getByRole("alertdialog").getByRole("button", { name: "Delete" }).click();
   await submitCredentials(page, "Sign in", breeder.account.email);
 
-  await expect(page.getByText("That e-mail and password don’t match.")).toBeVisible();
+  await expect(getVisibleText(page, "That e-mail and password don’t match.")).toBeVisible();
 });
 
 test("the device's position becomes the profile's area", async ({ page, context, apiUrl }) => {
@@ -44,5 +45,5 @@ test("the device's position becomes the profile's area", async ({ page, context,
   await page.getByRole("button", { name: "Save", exact: true }).click();
   await page.waitForURL("/me");
 
-  await expect(page.getByText("Portland, Oregon")).toBeVisible();
+  await expect(getVisibleText(page, "Portland, Oregon")).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { fetchRecords, seedAnimal, seedAnimals } from "./support/records";
+import { getVisibleText } from "./support/text";
 import { createBreeder, openAppAs } from "./support/users";
 
 test("a new animal reaches the server with its photo and morph", async ({ page, apiUrl }) => {
@@ -40,7 +41,7 @@ test("the animal limit leads to Membership and keeps the draft", async ({ page, 
   const breeder = await createBreeder(apiUrl);
   await seedAnimals(breeder, 30);
   await openAppAs(page, breeder, "/animals/new");
-  await page.getByText("Your collection is full").waitFor();
+  await getVisibleText(page, "Your collection is full").waitFor();
 
   await page.getByRole("textbox", { name: "Name" }).fill("Clover");
   await page.getByRole("button", { name: "Add to collection" }).click();

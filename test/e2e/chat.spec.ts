@@ -2,6 +2,7 @@ import { fetchMessageTexts, getComposer, seedMessage, submitMessage } from "./su
 import { test as baseTest, expect } from "./support/fixtures";
 import { seedListing } from "./support/listings";
 import { pickPhotos } from "./support/photos";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs, type TestUser } from "./support/users";
 
 const NOT_SENT_TEXT = "Not sent – tap to retry";
@@ -22,10 +23,10 @@ test("acceptance 9: a message sent offline is marked, and delivered on reconnect
   await page.context().setOffline(true);
 
   await submitMessage(page, "Could I visit on Saturday?");
-  await expect(page.getByText(NOT_SENT_TEXT)).toBeVisible();
+  await expect(getVisibleText(page, NOT_SENT_TEXT)).toBeVisible();
   await page.context().setOffline(false);
 
-  await expect(page.getByText(/^Sent \d/)).toBeVisible();
+  await expect(getVisibleText(page, /^Sent \d/)).toBeVisible();
   expect(await fetchMessageTexts(breeder, keeper)).toEqual(["Could I visit on Saturday?"]);
 });
 
@@ -34,7 +35,7 @@ test("unsent messages survive a restart and arrive once, in order", async ({ pag
   await getComposer(page).waitFor();
   await context.setOffline(true);
   for (const text of ["One", "Two", "Three"]) await submitMessage(page, text);
-  await expect(page.getByText(NOT_SENT_TEXT)).toHaveCount(3);
+  await expect(getVisibleText(page, NOT_SENT_TEXT)).toHaveCount(3);
 
   await page.close();
   await context.setOffline(false);
@@ -45,29 +46,29 @@ test("unsent messages survive a restart and arrive once, in order", async ({ pag
 
 test("two devices see messages and read markers live", async ({ page, otherPage, keeper, breeder }) => {
   await openAppAs(otherPage, breeder, "/chats");
-  await otherPage.getByText("No chats yet").waitFor();
+  await getVisibleText(otherPage, "No chats yet").waitFor();
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
 
   await submitMessage(page, "Is she available?");
-  await expect(page.getByText(/^Sent \d/)).toBeVisible();
+  await expect(getVisibleText(page, /^Sent \d/)).toBeVisible();
   await otherPage.getByRole("button", { name: "Mina, 1 unread, Is she available?" }).click();
   await submitMessage(otherPage, "She is.");
 
-  await expect(page.getByText(/^Read \d/)).toBeVisible();
-  await expect(page.getByText("She is.")).toBeVisible();
-  await expect(otherPage.getByText(/^Read \d/)).toBeVisible();
+  await expect(getVisibleText(page, /^Read \d/)).toBeVisible();
+  await expect(getVisibleText(page, "She is.")).toBeVisible();
+  await expect(getVisibleText(otherPage, /^Read \d/)).toBeVisible();
 });
 
 test("a device that reconnects shows what it missed", async ({ page, apiUrl, keeper, breeder }) => {
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
   await getComposer(page).waitFor();
   await page.context().setOffline(true);
-  await page.getByText("You’re offline. Messages").waitFor();
+  await getVisibleText(page, "You’re offline. Messages").waitFor();
   await seedMessage(apiUrl, breeder, keeper, { text: "Saturday works." });
 
   await page.context().setOffline(false);
 
-  await expect(page.getByText("Saturday works.")).toBeVisible();
+  await expect(getVisibleText(page, "Saturday works.")).toBeVisible();
 });
 
 test("Chat with breeder shows the listing to the breeder", async ({ page, otherPage, keeper, breeder }) => {
@@ -84,11 +85,11 @@ test("Chat with breeder shows the listing to the breeder", async ({ page, otherP
 test("scrolling up loads the start of a long thread", async ({ page, apiUrl, keeper, breeder }) => {
   for (let index = 1; index <= 45; index++) await seedMessage(apiUrl, breeder, keeper, { text: `Update ${index}.` });
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
-  await page.getByText("Update 45.").hover();
+  await getVisibleText(page, "Update 45.").hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, -600);
-    await expect(page.getByText("Update 1.")).toBeInViewport({ timeout: 500 });
+    await expect(getVisibleText(page, "Update 1.")).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
 
@@ -106,18 +107,18 @@ test("a blocked sender is told that the message was not sent", async ({ page, ot
   await otherPage.getByRole("button", { name: "More options" }).click();
   await otherPage.getByRole("button", { name: "Block Mina" }).click();
   await otherPage.getByRole("button", { name: "Block", exact: true }).click();
-  await otherPage.getByText("You blocked this member.").waitFor();
+  await getVisibleText(otherPage, "You blocked this member.").waitFor();
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
 
   await submitMessage(page, "Hello?");
 
-  await expect(page.getByText("Not sent. This member isn’t accepting your messages.")).toBeVisible();
+  await expect(getVisibleText(page, "Not sent. This member isn’t accepting your messages.")).toBeVisible();
 });
 
 test("a revoked token leads from an open chat to Sign in", async ({ page, keeper, breeder }) => {
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
   await submitMessage(page, "Hello");
-  await page.getByText(/^Sent \d/).waitFor();
+  await getVisibleText(page, /^Sent \d/).waitFor();
 
   await keeper.api.POST("/auth/sign-out");
 

@@ -7,6 +7,7 @@ import { unwrapResponse } from "@/api/unwrap-response";
 import { expect, test } from "./support/fixtures";
 import { getDemoImagePath } from "./support/photos";
 import { createEditor, fillNewStory, seedPost, signInToEditorTool } from "./support/posts";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs, type TestUser } from "./support/users";
 
 /** The prefix of Socket.IO's CONNECT packet. */
@@ -32,7 +33,7 @@ async function startStory(page: Page, apiUrl: string, body = "After dark."): Pro
 
 async function publishStory(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Publish" }).click();
-  await page.getByText("Readers see this in the app.").waitFor();
+  await getVisibleText(page, "Readers see this in the app.").waitFor();
 }
 
 function listPushPaths(page: Page): Promise<string[]> {
@@ -94,7 +95,7 @@ test("a story can be published after its session expired", async ({ page, contex
   const email = await startStory(page, apiUrl, "An hour of work");
   await context.clearCookies();
   await page.getByRole("button", { name: "Publish" }).click();
-  await page.getByText(/you are signed out/).waitFor();
+  await getVisibleText(page, /you are signed out/).waitFor();
 
   await signInToEditorTool(await context.newPage(), apiUrl, email);
   await publishStory(page);
@@ -107,7 +108,7 @@ test("a save without a connection keeps the text", async ({ page, context, apiUr
   await context.setOffline(true);
 
   await page.getByRole("button", { name: "Save draft" }).click();
-  await page.getByText(/Your text is still here/).waitFor();
+  await getVisibleText(page, /Your text is still here/).waitFor();
 
   await expect(page.getByLabel("Text")).toHaveValue("An hour of work");
 });

@@ -3,6 +3,7 @@ import { expect, test } from "./support/fixtures";
 import { choosePair } from "./support/inbreeding";
 import { uploadDemoImage } from "./support/photos";
 import { seedAnimal, seedClutch } from "./support/records";
+import { getVisibleText } from "./support/text";
 import { createBreeder, openAppAs } from "./support/users";
 
 test("acceptance 5: full siblings show both parents with photos, and F = 0.25", async ({ page, apiUrl }) => {
@@ -21,7 +22,7 @@ test("acceptance 5: full siblings show both parents with photos, and F = 0.25", 
       .getByRole("button", { name: `${name}, 1 generation` })
       .locator("img")
       .last();
-  await expect(page.getByText("F = 0.25")).toBeVisible();
+  await expect(getVisibleText(page, "F = 0.25")).toBeVisible();
   await expect(getPhoto("Atlas")).toHaveAttribute("src", sirePhoto.thumbnailUrl);
   await expect(getPhoto("Pearl")).toHaveAttribute("src", damPhoto.thumbnailUrl);
 });
@@ -36,9 +37,9 @@ test("the check of an animal that hatched offline runs after a reconnect", async
   await page.waitForURL(/\/eggs\//);
   await page.goto("/inbreeding");
   await choosePair(page, "Atlas", "-AP-1-1");
-  await page.getByText("The check needs a connection").waitFor();
+  await getVisibleText(page, "The check needs a connection").waitFor();
 
   await reconnect();
 
-  await expect(page.getByText("F = 0.25")).toBeVisible();
+  await expect(getVisibleText(page, "F = 0.25")).toBeVisible();
 });

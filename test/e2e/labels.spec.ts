@@ -15,6 +15,7 @@ import {
 } from "./support/printing";
 import { patchAnimal, patchEgg, seedAnimal, seedAnimals, seedClutch } from "./support/records";
 import { submitCredentials } from "./support/sign-in";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs, type TestUser } from "./support/users";
 
 /** Each count fills one page and starts a second. */
@@ -106,7 +107,7 @@ test("the preview of 500 labels draws only those near the screen", async ({ page
   await page.getByRole("button", { name: "Select all 500" }).click();
   await page.getByRole("button", { name: "Done" }).click();
 
-  await expect(page.getByText("17 pages")).toBeVisible();
+  await expect(getVisibleText(page, "17 pages")).toBeVisible();
   expect(await page.getByRole("img", { name: /QR code$/ }).count()).toBeLessThan(20);
 });
 
@@ -128,7 +129,7 @@ test("the owner's scan of an unhatched egg opens its clutch offline", async ({ p
   const breeder = await createBreeder(apiUrl);
   const clutch = await seedClutch(breeder, { laidOn: "2025-05-01" });
   await openAppAs(page, breeder, "/animals");
-  await page.getByText("Atlas").waitFor();
+  await getVisibleText(page, "Atlas").waitFor();
   await disconnectFromApi(page, apiUrl);
 
   await page.goto(`/a/${clutch.eggIds[0]}`);
@@ -152,5 +153,5 @@ test("another user's scan shows the listing", async ({ page, apiUrl }) => {
 
   await openAppAs(page, await createKeeper(apiUrl), `/a/${listing.animalId}`);
 
-  await expect(page.getByText("Eats well.")).toBeVisible();
+  await expect(getVisibleText(page, "Eats well.")).toBeVisible();
 });

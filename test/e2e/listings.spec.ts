@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { seedListing, seedListings, setListingStatus } from "./support/listings";
 import { seedAnimal } from "./support/records";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("a breeder picks an animal and lists it at the price typed", async ({ page, apiUrl }) => {
@@ -15,7 +16,7 @@ test("a breeder picks an animal and lists it at the price typed", async ({ page,
   await page.getByRole("button", { name: "Euro" }).click();
   await page.getByRole("button", { name: "Publish listing" }).click();
 
-  await expect(page.getByText("€1,250.50", { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, "€1,250.50", { exact: true })).toBeVisible();
 });
 
 test("acceptance 6: a sixth listing on Free is blocked and Membership is offered", async ({ page, apiUrl }) => {
@@ -24,7 +25,7 @@ test("acceptance 6: a sixth listing on Free is blocked and Membership is offered
   const animal = await seedAnimal(breeder);
 
   await openAppAs(page, breeder, `/listings/new?animalId=${animal.id}`);
-  await expect(page.getByText("Free includes 5 active listings")).toBeVisible();
+  await expect(getVisibleText(page, "Free includes 5 active listings")).toBeVisible();
   await expect(page.getByRole("button", { name: "Publish listing" })).toBeHidden();
   await page.getByRole("button", { name: "See membership plans" }).click();
 
@@ -54,7 +55,7 @@ test("the detail screen shows an edited price", async ({ page, apiUrl }) => {
   await page.getByRole("textbox", { name: "Price" }).fill("$395");
   await page.getByRole("button", { name: "Save" }).click();
 
-  await expect(page.getByText("$395", { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, "$395", { exact: true })).toBeVisible();
 });
 
 test("Undo makes a sold listing available again", async ({ page, apiUrl }) => {

@@ -5,6 +5,7 @@ import { unwrapResponse } from "@/api/unwrap-response";
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { createEditor, seedPost } from "./support/posts";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 function submitPost(page: Page): Promise<void> {
@@ -19,7 +20,7 @@ test("a draft survives a failed upload and a restart", async ({ page, apiUrl }) 
   await pickPhotos(page);
   await page.getByRole("button", { name: "Photo 1" }).waitFor();
   await submitPost(page);
-  await page.getByText(/We can’t reach Lamella/).waitFor();
+  await getVisibleText(page, /We can’t reach Lamella/).waitFor();
 
   await page.unrouteAll();
   await page.reload();
@@ -35,7 +36,7 @@ test("a retry after a lost response stores one post", async ({ page, apiUrl }) =
   await page.route(`${apiUrl}/posts`, (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await page.getByRole("textbox", { name: "Your post" }).fill("Meet Fig");
   await submitPost(page);
-  await page.getByText(/We can’t reach Lamella/).waitFor();
+  await getVisibleText(page, /We can’t reach Lamella/).waitFor();
 
   await submitPost(page);
   await page.getByRole("heading", { name: "Lounge" }).waitFor();
@@ -65,7 +66,7 @@ test("blocking an author removes their post", async ({ page, apiUrl }) => {
   await page.getByRole("button", { name: "Block Fern Hollow" }).click();
   await page.getByRole("button", { name: "Block", exact: true }).click();
 
-  await expect(page.getByText("It’s quiet in here")).toBeVisible();
+  await expect(getVisibleText(page, "It’s quiet in here")).toBeVisible();
 });
 
 test("an editor hides a reported post in the app", async ({ page, apiUrl }) => {
@@ -78,7 +79,7 @@ test("an editor hides a reported post in the app", async ({ page, apiUrl }) => {
   await page.getByRole("button", { name: "Hide, Reported by 1 member" }).click();
   await page.getByRole("button", { name: "Hide", exact: true }).click();
 
-  await expect(page.getByText("It’s quiet in here")).toBeVisible();
+  await expect(getVisibleText(page, "It’s quiet in here")).toBeVisible();
 });
 
 test("the feed shows its cached page after a restart without the server", async ({ page, apiUrl }) => {
@@ -89,5 +90,5 @@ test("the feed shows its cached page after a restart without the server", async 
   await page.route(`${apiUrl}/**`, (route) => route.abort());
   await page.reload();
 
-  await expect(page.getByText("First shed today")).toBeVisible();
+  await expect(getVisibleText(page, "First shed today")).toBeVisible();
 });

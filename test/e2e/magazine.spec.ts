@@ -2,6 +2,7 @@ import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { seedReview } from "./support/reviews";
 import { submitCredentials } from "./support/sign-in";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("acceptance 7: a breeder cannot review their own page", async ({ page, apiUrl }) => {
@@ -47,7 +48,7 @@ test("a saved review shows on the page", async ({ page, apiUrl }) => {
   await page.getByRole("button", { name: "Save review" }).click();
 
   await expect(page.getByLabel("Mina, 4 stars, Today, Your review, Calm and healthy.")).toBeVisible();
-  await expect(page.getByText("4.0 · 1 review")).toBeVisible();
+  await expect(getVisibleText(page, "4.0 · 1 review")).toBeVisible();
 });
 
 test("a review deleted in its editor leaves the page", async ({ page, apiUrl }) => {
@@ -60,7 +61,7 @@ test("a review deleted in its editor leaves the page", async ({ page, apiUrl }) 
   await page.getByRole("button", { name: "Delete review" }).click();
   await page.getByRole("button", { name: "Delete", exact: true }).click();
 
-  await expect(page.getByText("Bought from Fern Hollow?")).toBeVisible();
+  await expect(getVisibleText(page, "Bought from Fern Hollow?")).toBeVisible();
 });
 
 test("the owner's edits complete their steps of the checklist", async ({ page, apiUrl }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 const PORTLAND = { city: "Portland", lat: 45.52, lng: -122.68 };
@@ -15,16 +16,16 @@ test("acceptance 8: a 25 km radius lists only the breeder 8 km away", async ({ p
   await context.setGeolocation({ latitude: PORTLAND.lat, longitude: PORTLAND.lng });
   await openAppAs(page, await createKeeper(apiUrl), "/nearby");
   await page.getByRole("radio", { name: "50 km" }).click();
-  await expect(page.getByText(/^Shop at/)).toHaveText(["Shop at 8 km", "Shop at 40 km"]);
+  await expect(getVisibleText(page, /^Shop at/)).toHaveText(["Shop at 8 km", "Shop at 40 km"]);
 
   await page.getByRole("radio", { name: "25 km" }).click();
 
-  await expect(page.getByText(/^Shop at/)).toHaveText(["Shop at 8 km"]);
+  await expect(getVisibleText(page, /^Shop at/)).toHaveText(["Shop at 8 km"]);
 });
 
 test("a typed city replaces a denied location", async ({ page, apiUrl }) => {
   await openAppAs(page, await createKeeper(apiUrl), "/nearby");
-  await expect(page.getByText("Location access is off")).toBeVisible();
+  await expect(getVisibleText(page, "Location access is off")).toBeVisible();
 
   await page.getByRole("button", { name: "Choose a city" }).click();
   await page.getByRole("searchbox").fill("Portland");
@@ -38,5 +39,5 @@ test("an empty radius offers the next one", async ({ page, apiUrl }) => {
 
   await page.getByRole("button", { name: /^Search within 50 km/ }).click();
 
-  await expect(page.getByText(/^Shop at/)).toHaveText(["Shop at 40 km"]);
+  await expect(getVisibleText(page, /^Shop at/)).toHaveText(["Shop at 40 km"]);
 });

@@ -1,5 +1,6 @@
 import { seedMessage, submitMessage } from "./support/chat";
 import { expect, test } from "./support/fixtures";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs } from "./support/users";
 
 test("the bell leads through the inbox to the subject of an entry", async ({ page, apiUrl }) => {
@@ -18,7 +19,7 @@ test("a message is pushed unless its thread is open", async ({ page, apiUrl }) =
   const otherBreeder = await createBreeder(apiUrl, { shopName: "Ember Scale" });
   await openAppAs(page, keeper, `/chats/${breeder.account.id}`);
   await submitMessage(page, "Hello");
-  await page.getByText(/^Sent \d/).waitFor();
+  await getVisibleText(page, /^Sent \d/).waitFor();
 
   await seedMessage(apiUrl, breeder, keeper, { text: "In the open thread" });
   await seedMessage(apiUrl, otherBreeder, keeper, { text: "In another thread" });

@@ -5,6 +5,7 @@ import { expect, test } from "./support/fixtures";
 import { seedLargeCollection } from "./support/large-collection";
 import { pickPhotos } from "./support/photos";
 import { fetchRecords, patchAnimal, seedAnimal, seedAnimals } from "./support/records";
+import { getVisibleText } from "./support/text";
 import { createBreeder, openAppAs, type TestUser } from "./support/users";
 
 async function openSyncedList(page: Page, breeder: TestUser): Promise<void> {
@@ -69,7 +70,7 @@ test("an edit of a deleted animal stays until it is discarded", async ({ page, a
 
   await reconnect();
   await page.goto("/pending-edits");
-  await page.getByText("The record was deleted on another device.").waitFor();
+  await getVisibleText(page, "The record was deleted on another device.").waitFor();
   await page.getByRole("button", { name: "Discard" }).click();
   await page.getByRole("alertdialog").getByRole("button", { name: "Discard" }).click();
 
@@ -91,7 +92,7 @@ test("an edit that forms a cycle with another device's edit can be corrected", a
 
   await reconnect();
   await page.getByRole("button", { name: "Review" }).click();
-  await page.getByText("An animal can’t be its own ancestor.").waitFor();
+  await getVisibleText(page, "An animal can’t be its own ancestor.").waitFor();
   await page.getByRole("button", { name: "Edit" }).click();
   await page.getByRole("button", { name: "Remove dam" }).click();
   await page.getByRole("button", { name: "Save" }).click();
@@ -112,7 +113,7 @@ test("an animal that meets the limit on replay is saved once there is room", asy
 
   await reconnect();
   await page.getByRole("button", { name: "Review" }).click();
-  await page.getByText("You’ve reached your plan’s animal limit.").waitFor();
+  await getVisibleText(page, "You’ve reached your plan’s animal limit.").waitFor();
   await patchAnimal(breeder, lastAllowedAnimal.id, { status: "sold" });
   await page.getByRole("button", { name: "Retry" }).click();
 

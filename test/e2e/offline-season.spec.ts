@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { disconnectFromApi } from "./support/connection";
 import { expect, test } from "./support/fixtures";
 import { fetchRecords } from "./support/records";
+import { getVisibleText } from "./support/text";
 import { createBreeder, openAppAs } from "./support/users";
 
 async function addAnimal(page: Page, name: string, sex: "male" | "female"): Promise<void> {
@@ -30,7 +31,7 @@ async function hatchFirstEgg(page: Page): Promise<void> {
   await page.getByRole("button", { name: /^Clutch 1,/ }).click();
   await page.getByRole("button", { name: /^Egg 1,/ }).click();
   await page.getByRole("button", { name: "Mark hatched" }).click();
-  await expect(page.getByText("Added to your animals")).toBeVisible();
+  await expect(getVisibleText(page, "Added to your animals")).toBeVisible();
 }
 
 test("a season recorded offline survives a restart, and the server gets each record once", async ({ page, apiUrl }) => {
@@ -44,7 +45,7 @@ test("a season recorded offline survives a restart, and the server gets each rec
   await addClutchToOpenPairing(page);
   await hatchFirstEgg(page);
   await page.goto("/breeding");
-  await expect(page.getByText("5 edits are waiting to sync.")).toBeVisible();
+  await expect(getVisibleText(page, "5 edits are waiting to sync.")).toBeVisible();
 
   await reconnect();
 

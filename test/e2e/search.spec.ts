@@ -5,6 +5,7 @@ import { formatIsoDate } from "@/utils/calendar-date";
 import { expect, test } from "./support/fixtures";
 import { seedListing } from "./support/listings";
 import { getListingCards, openFilterSheet, saveSearch, setAgeRange } from "./support/search";
+import { getVisibleText } from "./support/text";
 import { createBreeder, createKeeper, openAppAs, type TestUser } from "./support/users";
 
 /** A few days past the anniversary, so that the age is the same in every time zone. */
@@ -50,7 +51,7 @@ test("dragging the lower thumb to the middle of the slider selects 18+ months", 
   await page.mouse.move(middle.x, middle.y, { steps: 8 });
   await page.mouse.up();
 
-  await expect(page.getByText("18+ months")).toBeVisible();
+  await expect(getVisibleText(page, "18+ months")).toBeVisible();
 });
 
 test("a price typed with a thousands separator filters the grid", async ({ page, apiUrl }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from "./support/fixtures";
 import { pickPhotos } from "./support/photos";
 import { enterMailedCode, submitCredentials } from "./support/sign-in";
+import { getVisibleText } from "./support/text";
 import { createKeeper, openAppAs } from "./support/users";
 
 test("a new breeder's profile setup shows on the Me tab", async ({ page }) => {
@@ -18,7 +19,7 @@ test("a new breeder's profile setup shows on the Me tab", async ({ page }) => {
   await page.getByRole("button", { name: "Munich, Bavaria, Germany" }).click();
   await page.getByRole("button", { name: "Start exploring" }).click();
 
-  await expect(page.getByText("Isar Geckos · Munich, Bavaria")).toBeVisible();
+  await expect(getVisibleText(page, "Isar Geckos · Munich, Bavaria")).toBeVisible();
 });
 
 test("a code for an unknown address leads to profile setup", async ({ page, apiUrl }) => {

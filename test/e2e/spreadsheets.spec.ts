@@ -6,6 +6,7 @@ import { disconnectFromApi } from "./support/connection";
 import { expect, test } from "./support/fixtures";
 import { fetchRecords, seedAnimal } from "./support/records";
 import { buildSheet, pickSheet, previewSheet } from "./support/spreadsheets";
+import { getVisibleText } from "./support/text";
 import { createBreeder, openAppAs } from "./support/users";
 
 async function importOneAnimal(page: Page): Promise<void> {
@@ -50,7 +51,7 @@ test("the chosen date order, species and columns apply to the import", async ({ 
 test("a corrected file clears the problem that the preview named by row and column", async ({ page, apiUrl }) => {
   await openAppAs(page, await createBreeder(apiUrl), "/import");
   await previewSheet(page, "Name,Species,Sex\nPip,Crested,X");
-  await expect(page.getByText("Row 2 · Column C · Sex")).toBeVisible();
+  await expect(getVisibleText(page, "Row 2 · Column C · Sex")).toBeVisible();
 
   await previewSheet(page, "Name,Species,Sex\nPip,Crested,F");
 
@@ -100,11 +101,11 @@ test("a file picked offline is read after the reconnect", async ({ page, apiUrl 
   await openAppAs(page, await createBreeder(apiUrl), "/import");
   const reconnect = await disconnectFromApi(page, apiUrl);
   await pickSheet(page, buildSheet(2));
-  await page.getByText("We can’t reach Lamella").filter({ visible: true }).waitFor();
+  await getVisibleText(page, "We can’t reach Lamella").filter({ visible: true }).waitFor();
 
   await reconnect();
 
-  await expect(page.getByText("2 rows")).toBeVisible();
+  await expect(getVisibleText(page, "2 rows")).toBeVisible();
 });
 
 test("an upgrade to Pro unlocks the export", async ({ page, apiUrl }) => {

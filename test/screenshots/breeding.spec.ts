@@ -145,5 +145,5 @@ test("pending edits", async ({ page, apiUrl }) => {
   await captureWhenVisible(getButton(page, "Discard"), "edits-rejected");
 
   await page.goto("/animals/new");
-  await captureWhenVisible(page.getByText("30 of 30"), "editor-limit");
+  await captureWhenVisible(page.getByText(/^\d+ of 30$/), "editor-limit");
 });

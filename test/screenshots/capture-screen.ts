@@ -24,6 +24,8 @@ async function waitForStableFrame(): Promise<void> {
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await page.setViewportSize(variant.viewport);
+    // react-native-web can miss a change of color scheme that arrives while it renders the new size.
+    await page.evaluate(waitForStableFrame);
     await page.emulateMedia({ colorScheme: variant.colorScheme });
     await page.evaluate(waitForStableFrame);
     await page.screenshot({ path: `screenshots/${name}.${variant.name}.png`, animations: "disabled" });

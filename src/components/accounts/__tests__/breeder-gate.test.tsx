@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildAccount } from "@/test/factories/accounts";
 import { pressButton } from "@/test/press-button";
 import { renderApp } from "@/test/render";
+import { setToggle } from "@/test/toggles";
 
 const keeper = buildAccount({ isBreeder: false });
 
@@ -21,7 +22,7 @@ it("shows the screen once the keeper has turned the breeder role on", async () =
   await renderApp("/eggs", { account: keeper, routes });
 
   await pressButton("Edit profile");
-  await fireEvent(screen.getByRole("switch", { name: "I am a breeder" }), "valueChange", true);
+  await setToggle("I am a breeder", true);
   await pressButton("Save");
 
   expect(await screen.findByRole("heading", { name: "Egg tray" })).toBeOnTheScreen();

@@ -4,11 +4,12 @@ import { ProfileEditorScreen } from "@/components/accounts/profile/profile-edito
 import { buildAccount } from "@/test/factories/accounts";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
+import { setToggle } from "@/test/toggles";
 
 it("explains what turning the breeder role off hides", async () => {
   await renderWithProviders(<ProfileEditorScreen />);
 
-  await fireEvent(screen.getByRole("switch", { name: "I am a breeder" }), "valueChange", false);
+  await setToggle("I am a breeder", false);
 
   expect(screen.getByText("Your shop will be hidden")).toBeOnTheScreen();
 });

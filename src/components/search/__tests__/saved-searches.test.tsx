@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { SavedSearchDetail } from "@/api/schema";
 import { SavedSearchToggles } from "@/components/search/saved-search-toggles";
@@ -6,6 +6,7 @@ import { SavedSearchesScreen } from "@/components/search/saved-searches-screen";
 import { createErrorResponse } from "@/test/fake-api";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
+import { getToggleValue, setToggle } from "@/test/toggles";
 
 const savedSearch: SavedSearchDetail = {
   id: "search-1",
@@ -19,7 +20,7 @@ it("turns an alert off from the notification settings", async () => {
   const routes = { ...listRoute, "PATCH /saved-searches/search-1": { ...savedSearch, isEnabled: false } };
   const { requests } = await renderWithProviders(<SavedSearchToggles />, { routes });
 
-  await fireEvent(await screen.findByRole("switch", { name: "Axanthic" }), "valueChange", false);
+  await setToggle("Axanthic", false);
 
   expect(requests.at(-1)).toMatchObject({ route: "PATCH /saved-searches/search-1", body: { isEnabled: false } });
 });
@@ -28,10 +29,10 @@ it("moves the switch back when the change fails", async () => {
   const routes = { ...listRoute, "PATCH /saved-searches/*": () => createErrorResponse(503, "database_unavailable") };
   await renderWithProviders(<SavedSearchToggles />, { routes });
 
-  await fireEvent(await screen.findByRole("switch", { name: "Axanthic" }), "valueChange", false);
+  await setToggle("Axanthic", false);
 
   expect(await screen.findByText(/Lamella is having trouble/)).toBeOnTheScreen();
-  expect(screen.getByRole("switch", { name: "Axanthic" })).toBeChecked();
+  expect(getToggleValue("Axanthic")).toBe(true);
 });
 
 it("removes a search after its deletion is confirmed", async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { NotificationSettingsScreen } from "@/components/notifications/notification-settings-screen";
 import { createFakePush } from "@/dev/fakes/push";
@@ -13,6 +13,7 @@ import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
 import { socketServer } from "@/test/fake-socket";
 import { pressButton } from "@/test/press-button";
 import { renderApp, renderWithProviders } from "@/test/render";
+import { getToggleValue, setToggle } from "@/test/toggles";
 
 const EXPECTED_HATCH = "2099-06-30";
 const ALL_TOGGLES_ON = { chat: true, reviews: true, lounge: true, eggs: true, daily: true };
@@ -45,7 +46,7 @@ async function renderSettings(permission: PushPermission, routes: ApiRoutes = {}
 }
 
 async function turnToggleOff(name: string): Promise<void> {
-  await fireEvent(screen.getByRole("switch", { name }), "valueChange", false);
+  await setToggle(name, false);
 }
 
 it("does not request the permission at launch", async () => {
@@ -84,7 +85,7 @@ it("reverts a toggle whose save failed", async () => {
   await turnToggleOff("Chat");
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByRole("switch", { name: "Chat" })).toBeChecked();
+  expect(getToggleValue("Chat")).toBe(true);
 });
 
 it("opens the subject of a tapped push", async () => {
@@ -135,7 +136,7 @@ describe("with scheduled reminders", () => {
 
     await act(() => preloadRecords({ eggs: [buildEgg({ expectedHatch: EXPECTED_HATCH, status: "infertile" })] }));
 
-    expect(push.scheduledPushes).toEqual([]);
+    await waitFor(() => expect(push.scheduledPushes).toEqual([]));
   });
 
   it("cancels them at sign-out", async () => {
