@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { AppText } from "@/components/ui/app-text";
 import { Button, type ButtonAction } from "@/components/ui/button";
@@ -7,6 +7,9 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { VStack } from "@/components/ui/stack";
 import type { Tone } from "@/constants/colors";
 import { spacingScale } from "@/constants/layout";
+
+/** Below this window height the message is smaller, so that its action stays above the tab bar. */
+const COMPACT_WINDOW_HEIGHT = 640;
 
 interface EmptyMessageProps {
   icon: IconName;
@@ -18,9 +21,10 @@ interface EmptyMessageProps {
 }
 
 export function EmptyMessage({ icon, title, message, tone, action, secondaryAction }: EmptyMessageProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
-    <VStack gap="lg" align="center" justify="center" style={styles.container}>
-      <IconCircle icon={icon} size={96} tone={tone} />
+    <VStack gap="lg" align="center" justify="center" style={[styles.container, isCompact && styles.compactContainer]}>
+      <IconCircle icon={icon} size={isCompact ? 64 : 96} tone={tone} />
       <VStack gap="sm" style={styles.text}>
         <AppText role="heading" variant="sectionTitle" align="center">
           {title}
@@ -39,6 +43,7 @@ export function EmptyMessage({ icon, title, message, tone, action, secondaryActi
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.xxl },
+  compactContainer: { paddingHorizontal: 0, paddingVertical: spacingScale.sm },
   text: { maxWidth: 330 },
   actions: { minWidth: 128 },
   button: { paddingHorizontal: spacingScale.xl },
