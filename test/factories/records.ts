@@ -70,7 +70,17 @@ export function buildEgg(overrides: Partial<EggRecord> = {}): EggRecord {
 }
 
 export function buildRecordChanges(overrides: Partial<RecordChanges> = {}): RecordChanges {
-  return { revision: 1, animals: [], pairings: [], clutches: [], eggs: [], ...overrides };
+  const { revision = 1 } = overrides;
+  return {
+    revision,
+    syncToken: `token-${revision}`,
+    isSnapshot: false,
+    animals: [],
+    pairings: [],
+    clutches: [],
+    eggs: [],
+    ...overrides,
+  };
 }
 
 /** Atlas × Pearl, with one clutch of two incubating eggs. */

@@ -110,3 +110,14 @@ class Egg(BreedingRecord):
     status: Mapped[EggStatus] = mapped_column(default=EggStatus.INCUBATING)
     hatched_on: Mapped[date | None]
     hatched_animal_id: Mapped[UUID | None]
+
+
+class SyncCheckpoint(Base):
+    """A revision that a device has pulled. After a restored backup, a revision number recurs with another `nonce`."""
+
+    __tablename__ = "sync_checkpoint"
+    __table_args__ = TABLE_OPTIONS
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("user.id", ondelete="CASCADE"), primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    nonce: Mapped[UUID]

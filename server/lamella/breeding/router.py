@@ -25,15 +25,18 @@ from lamella.workflows import animal_edits
 
 RecordId = Annotated[UUID, Path(alias="id")]
 SinceRevision = Annotated[int, Query(alias="sinceRevision", ge=0)]
+SyncToken = Annotated[UUID | None, Query(alias="syncToken")]
 
 router = APIRouter(tags=["breeding"])
 
 
 @router.get("/records")
 def list_record_changes(
-    user: CurrentUser, transaction: CurrentTransaction, since_revision: SinceRevision = 0
+    user: CurrentUser, transaction: CurrentTransaction, since_revision: SinceRevision = 0, sync_token: SyncToken = None
 ) -> RecordChanges:
-    return sync_service.list_record_changes(transaction, owner=user, since_revision=since_revision)
+    return sync_service.list_record_changes(
+        transaction, owner=user, since_revision=since_revision, sync_token=sync_token
+    )
 
 
 @router.put("/animals/{id}")

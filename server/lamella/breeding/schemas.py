@@ -170,9 +170,15 @@ class EggRecord(SyncedRecord):
 
 
 class RecordChanges(ApiModel):
-    """The records that changed after a revision. A deleted record has `isDeleted`."""
+    """The records that changed after a revision. A deleted record has `isDeleted`.
+
+    The next request passes `syncToken` with `revision`. With `isSnapshot`, these are all the records, and they replace
+    the device's.
+    """
 
     revision: int
+    sync_token: UUID
+    is_snapshot: bool
     animals: list[AnimalRecord]
     pairings: list[PairingRecord]
     clutches: list[ClutchRecord]

@@ -1,11 +1,13 @@
 """Incremental reads: everything that changed after the revision that a device has."""
 
 from collections.abc import Iterable
+from uuid import UUID
 
 from sqlalchemy import select
 
 from lamella.accounts.locking import lock_user
 from lamella.accounts.models import User
+from lamella.breeding.checkpoints import find_sync_token, issue_sync_token
 from lamella.breeding.lookup import RecordT
 from lamella.breeding.models import Animal, Clutch, Egg, Pairing
 from lamella.breeding.schemas import AnimalRecord, ClutchRecord, EggRecord, PairingRecord, RecordChanges
@@ -13,25 +15,46 @@ from lamella.core.runtime import Transaction
 from lamella.media.schemas import build_photos
 
 
-def list_record_changes(transaction: Transaction, *, owner: User, since_revision: int) -> RecordChanges:
-    if since_revision >= owner.record_revision:
-        return RecordChanges(revision=owner.record_revision, animals=[], pairings=[], clutches=[], eggs=[])
+def list_record_changes(
+    transaction: Transaction, *, owner: User, since_revision: int, sync_token: UUID | None
+) -> RecordChanges:
+    """Return the changes after `since_revision`, or a snapshot if `sync_token` is not the token of that revision."""
+    expected_token = find_sync_token(transaction, owner_id=owner.id, revision=since_revision)
+    is_snapshot = since_revision == 0 if sync_token is None else sync_token != expected_token
+    if is_snapshot:
+        return _load_changes(transaction, owner_id=owner.id, since_revision=0)
+    if expected_token is not None and since_revision == owner.record_revision:
+        return RecordChanges(
+            revision=since_revision,
+            sync_token=expected_token,
+            is_snapshot=False,
+            animals=[],
+            pairings=[],
+            clutches=[],
+            eggs=[],
+        )
+    return _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
+
+
+def build_animal_record(animal: Animal, *, public_url: str) -> AnimalRecord:
+    fields = {name: getattr(animal, name) for name in AnimalRecord.model_fields}
+    return AnimalRecord.model_validate(fields | {"photos": build_photos(animal.photos, public_url=public_url)})
+
+
+def _load_changes(transaction: Transaction, *, owner_id: UUID, since_revision: int) -> RecordChanges:
     # Under READ COMMITTED, a write between the four queries could add an egg whose clutch is missing.
-    revision = lock_user(transaction.session, user_id=owner.id).record_revision
+    owner = lock_user(transaction.session, user_id=owner_id)
 
     def load_changed(model: type[RecordT]) -> Iterable[RecordT]:
         statement = select(model).where(model.owner_id == owner.id, model.revision > since_revision)
         return transaction.session.scalars(statement.order_by(model.revision))
 
     return RecordChanges(
-        revision=revision,
+        revision=owner.record_revision,
+        sync_token=issue_sync_token(transaction, owner=owner),
+        is_snapshot=since_revision == 0,
         animals=[build_animal_record(animal, public_url=transaction.public_url) for animal in load_changed(Animal)],
         pairings=[PairingRecord.model_validate(pairing) for pairing in load_changed(Pairing)],
         clutches=[ClutchRecord.model_validate(clutch) for clutch in load_changed(Clutch)],
         eggs=[EggRecord.model_validate(egg) for egg in sorted(load_changed(Egg), key=lambda egg: egg.index)],
     )
-
-
-def build_animal_record(animal: Animal, *, public_url: str) -> AnimalRecord:
-    fields = {name: getattr(animal, name) for name in AnimalRecord.model_fields}
-    return AnimalRecord.model_validate(fields | {"photos": build_photos(animal.photos, public_url=public_url)})

@@ -8,5 +8,5 @@ from alembic.config import Config
 PYPROJECT_PATH = Path(__file__).parents[2] / "pyproject.toml"
 
 
-def upgrade_database(database_url: str) -> None:
-    command.upgrade(Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url}), "head")
+def upgrade_database(database_url: str, *, revision: str = "head") -> None:
+    command.upgrade(Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url}), revision)

@@ -81,3 +81,8 @@ def get_records(breeder, since_revision=0):
 def get_record(breeder, kind, record_id):
     """Return a record or its tombstone. `kind` is a key of GET /records, such as "animals"."""
     return next(record for record in get_records(breeder)[kind] if record["id"] == record_id)
+
+
+def list_all_records(changes):
+    """Return the records of every kind in a response of GET /records."""
+    return [record for kind in ("animals", "pairings", "clutches", "eggs") for record in changes[kind]]

@@ -23,10 +23,7 @@ export function useRecordsQuery(): RecordsQuery {
   const { error, refetch } = useQuery({
     // Under the account's root: a write elsewhere that changes its usage, such as a sale, also changes records.
     queryKey: [...queryKeyRoots.account, "records"],
-    queryFn: () =>
-      pullRecordChanges(account.id, (sinceRevision) =>
-        unwrapResponse(api.GET("/records", { params: { query: { sinceRevision } } })),
-      ),
+    queryFn: () => pullRecordChanges(account.id, (query) => unwrapResponse(api.GET("/records", { params: { query } }))),
   });
   return { isLoaded, error, refreshRecords: () => refetch() };
 }

@@ -10,11 +10,16 @@ const SNAPSHOT_NAME = "records/v1/snapshot";
 const JOURNAL_NAME = "records/v1/journal";
 const MAX_JOURNAL_RECORD_COUNT = 200;
 
-type RecordBatch = RecordLists & { revision: number };
+interface RecordBatch extends RecordLists {
+  revision: number;
+  /** Missing in a batch that release 1.0.0 stored. */
+  syncToken?: string;
+}
 
 interface ConfirmedState {
   /** Null until the first sync on this device. */
   revision: number | null;
+  syncToken: string | undefined;
   records: BreedingRecords;
 }
 
@@ -35,7 +40,8 @@ function countRecords({ animals, pairings, clutches, eggs }: RecordLists): numbe
 
 function loadState(userId: string): ConfirmedState {
   const batches = [...readBatches(userId, SNAPSHOT_NAME), ...readBatches(userId, JOURNAL_NAME)];
-  return { revision: batches.at(-1)?.revision ?? null, records: mergeRecordLists(EMPTY_RECORDS, batches) };
+  const { revision = null, syncToken } = batches.at(-1) ?? {};
+  return { revision, syncToken, records: mergeRecordLists(EMPTY_RECORDS, batches) };
 }
 
 function writeSnapshot(userId: string, snapshot: RecordBatch): void {
@@ -52,19 +58,22 @@ export function getConfirmedRecordStore(userId: string): StoreApi<ConfirmedState
   return store;
 }
 
-/** Merges the changes up to `batch.revision`. A batch that a concurrent sync has overtaken is ignored. */
+/** Merges the changes up to `batch.revision`. */
 export function mergeConfirmedRecords(userId: string, batch: RecordBatch): void {
   const store = getConfirmedRecordStore(userId);
   const current = store.getState();
-  if (current.revision !== null && batch.revision <= current.revision) return;
+  if (batch.revision === current.revision) return;
 
-  const { revision } = batch;
+  const { revision, syncToken } = batch;
   const records = mergeRecordLists(current.records, [batch]);
   const journal = [...readBatches(userId, JOURNAL_NAME), batch];
   const journalRecordCount = journal.reduce((sum, entry) => sum + countRecords(entry), 0);
-  if (journalRecordCount > MAX_JOURNAL_RECORD_COUNT) writeSnapshot(userId, { revision, ...listRecords(records) });
-  else writeBatches(userId, JOURNAL_NAME, journal);
-  store.setState({ revision, records });
+  if (journalRecordCount > MAX_JOURNAL_RECORD_COUNT) {
+    writeSnapshot(userId, { revision, syncToken, ...listRecords(records) });
+  } else {
+    writeBatches(userId, JOURNAL_NAME, journal);
+  }
+  store.setState({ revision, syncToken, records });
 }
 
 export function replaceConfirmedRecords(userId: string, snapshot: RecordBatch): void {

@@ -63,20 +63,22 @@ export async function replayQueue(userId: string, handlers: ReplayHandlers): Pro
 /** Fetches what changed since the stored revision, and resolves to the server's revision. */
 export async function pullRecordChanges(
   userId: string,
-  fetchChanges: (sinceRevision: number) => Promise<RecordChanges>,
+  fetchChanges: (query: { sinceRevision: number; syncToken?: string }) => Promise<RecordChanges>,
 ): Promise<number> {
-  const sinceRevision = getConfirmedRecordStore(userId).getState().revision ?? 0;
+  const { revision, syncToken } = getConfirmedRecordStore(userId).getState();
   // Only what was sent before the request is certain to be in the response.
   const { entries } = getRecordQueue(userId).getState();
   const confirmedIds = new Set(entries.filter((entry) => entry.status === "sent").map((entry) => entry.id));
 
-  const changes = await fetchChanges(sinceRevision);
-  // A lower revision means that the server's database was restored from a backup.
-  const restoredRecords = changes.revision < sinceRevision ? await fetchChanges(0) : null;
+  // Without a token the server cannot verify the stored revision, so all records are requested.
+  const changes = await fetchChanges({ sinceRevision: syncToken && revision ? revision : 0, syncToken });
   // A response that arrives after a sign-out must not put that user's records back on the device.
   if (!isSignedIn(userId)) return changes.revision;
+  // A concurrent pull has stored its response. Revisions cannot order the two, because a restore lowers them.
+  if (getConfirmedRecordStore(userId).getState().syncToken !== syncToken)
+    return pullRecordChanges(userId, fetchChanges);
 
-  if (restoredRecords) replaceConfirmedRecords(userId, restoredRecords);
+  if (changes.isSnapshot) replaceConfirmedRecords(userId, changes);
   else mergeConfirmedRecords(userId, changes);
   if (confirmedIds.size > 0) updateQueue(userId, (queued) => queued.filter((entry) => !confirmedIds.has(entry.id)));
   void prefetchThumbnails(userId, changes.animals);

@@ -35,6 +35,14 @@ function listStatuses(): string[] {
   return entries.map((entry) => entry.status);
 }
 
+function buildSnapshot(revision: number, animalId: string) {
+  return buildRecordChanges({ revision, isSnapshot: true, animals: [buildAnimal({ id: animalId })] });
+}
+
+function listAnimalIds(): string[] {
+  return [...getConfirmedRecordStore(USER_ID).getState().records.animals.keys()];
+}
+
 describe("replayQueue", () => {
   it("sends each entry once and in order, also when it is called twice", async () => {
     const sendMutation = jest.fn();
@@ -124,12 +132,48 @@ describe("pullRecordChanges", () => {
     expect(listStatuses()).toEqual(["sent"]);
   });
 
-  it("replaces the records when the server's revision went back", async () => {
+  it("sends the revision and the token of the previous response", async () => {
+    const fetchChanges = jest.fn().mockResolvedValue(buildRecordChanges({ revision: 9, syncToken: "token-9" }));
+    await pullRecordChanges(USER_ID, fetchChanges);
+
+    await pullRecordChanges(USER_ID, fetchChanges);
+
+    expect(fetchChanges).toHaveBeenLastCalledWith({ sinceRevision: 9, syncToken: "token-9" });
+  });
+
+  it.each([8, 9, 10])("replaces the records of revision 9 with a snapshot of revision %d", async (revision) => {
     preloadRecords({ revision: 9, animals: [buildAnimal({ id: "lost" })] });
 
-    await pullRecordChanges(USER_ID, async () => buildRecordChanges({ animals: [buildAnimal({ id: "restored" })] }));
+    await pullRecordChanges(USER_ID, async () => buildSnapshot(revision, "restored"));
 
-    expect([...getConfirmedRecordStore(USER_ID).getState().records.animals.keys()]).toEqual(["restored"]);
+    expect(listAnimalIds()).toEqual(["restored"]);
+  });
+
+  it("requests all records if release 1.0.0 stored them", async () => {
+    const fetchChanges = jest.fn().mockResolvedValue(buildRecordChanges());
+    deviceStorage.setItem(
+      "user/user-1/records/v1/journal",
+      '[{"revision":9,"animals":[],"pairings":[],"clutches":[],"eggs":[]}]',
+    );
+
+    await pullRecordChanges(USER_ID, fetchChanges);
+
+    expect(fetchChanges).toHaveBeenCalledWith({ sinceRevision: 0 });
+  });
+
+  it("repeats a request that a concurrent pull has overtaken", async () => {
+    const slowResponse = Promise.withResolvers();
+    const fetchChanges = jest
+      .fn()
+      .mockReturnValueOnce(slowResponse.promise)
+      .mockResolvedValueOnce(buildRecordChanges({ revision: 3, animals: [buildAnimal({ id: "third" })] }));
+    const slowPull = pullRecordChanges(USER_ID, fetchChanges);
+    await pullRecordChanges(USER_ID, async () => buildSnapshot(2, "second"));
+
+    slowResponse.resolve(buildSnapshot(1, "first"));
+    await slowPull;
+
+    expect(listAnimalIds()).toEqual(["second", "third"]);
   });
 
   it("stores nothing after a sign-out during its request", async () => {
