@@ -7,7 +7,14 @@ import { buildMagazine, buildReview } from "./factories/breeders";
 import { buildChatMessage, buildInboxEntry, peer } from "./factories/chat";
 import { buildBreederSummary, buildListingDetail, buildListingSummary } from "./factories/listings";
 import { buildLoungePost, buildPostComment, buildStorySummary } from "./factories/posts";
-import { buildAnimal, buildClutch, buildEgg, buildPairing, buildRecordChanges } from "./factories/records";
+import {
+  buildAnimal,
+  buildClutch,
+  buildEgg,
+  buildListedAnimal,
+  buildPairing,
+  buildRecordChanges,
+} from "./factories/records";
 import type { ApiRoutes } from "./fake-api";
 
 const TIMESTAMP = "2026-06-15T12:00:00Z";
@@ -37,7 +44,7 @@ const story: Schema.Story = {
 };
 const records = buildRecordChanges({
   animals: [
-    buildAnimal({ id: "atlas", name: "Atlas", sex: "male", morphs: ["Lilly White"], photos: [photo] }),
+    buildListedAnimal({ id: "atlas", name: "Atlas", sex: "male", morphs: ["Lilly White"], photos: [photo] }),
     buildAnimal({ id: "pearl", name: "Pearl", morphs: ["Axanthic"], externalSire: "Onyx" }),
     buildAnimal({
       id: "egg-1",

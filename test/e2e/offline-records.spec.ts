@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { disconnectFromApi } from "./support/connection";
 import { expect, test } from "./support/fixtures";
 import { seedLargeCollection } from "./support/large-collection";
+import { seedListing } from "./support/listings";
 import { pickPhotos } from "./support/photos";
 import { fetchRecords, patchAnimal, seedAnimal, seedAnimals } from "./support/records";
 import { getVisibleText } from "./support/text";
@@ -39,6 +40,19 @@ test("a create whose response is lost is stored once", async ({ page, apiUrl }) 
 
   expect((await retryResponse).status()).toBe(200);
   expect(await fetchRecords(breeder)).toMatchObject({ revision: 1, animals: [{ name: "Clover" }] });
+});
+
+test("marking a listed animal sold offline asks first", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl);
+  await seedListing(breeder);
+  await openSyncedList(page, breeder);
+  await disconnectFromApi(page, apiUrl);
+
+  await page.getByRole("button", { name: "Juniper" }).click();
+  await page.getByRole("button", { name: "More options" }).click();
+  await page.getByRole("button", { name: "Mark as sold" }).click();
+
+  await expect(getVisibleText(page, "The listing will be marked as sold too.")).toBeVisible();
 });
 
 test("the later edit of each field wins when two devices edit one animal", async ({ page, apiUrl }) => {

@@ -25,8 +25,14 @@ export function buildAnimal(overrides: Partial<AnimalRecord> = {}): AnimalRecord
     externalDam: null,
     photos: [],
     notes: "",
+    activeListing: null,
     ...overrides,
   };
+}
+
+export function buildListedAnimal(overrides: Partial<AnimalRecord> = {}): AnimalRecord {
+  const activeListing = { id: "listing-1", status: "available", price: "480.00", currency: "USD" } as const;
+  return buildAnimal({ activeListing, ...overrides });
 }
 
 export function buildPairing(overrides: Partial<PairingRecord> = {}): PairingRecord {

@@ -3,6 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { captureScreen } from "./capture-screen";
 import { disconnectFromApi } from "../e2e/support/connection";
 import { test } from "../e2e/support/fixtures";
+import { seedListing } from "../e2e/support/listings";
 import { pickPhotos, uploadDemoImage } from "../e2e/support/photos";
 import { fetchRecords, seedAnimal, seedAnimals } from "../e2e/support/records";
 import { createBreeder, getDemoUser, openAppAs } from "../e2e/support/users";
@@ -146,4 +147,19 @@ test("pending edits", async ({ page, apiUrl }) => {
 
   await page.goto("/animals/new");
   await captureWhenVisible(page.getByText(/^\d+ of 30$/), "editor-limit");
+});
+
+test("listed animal offline", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl);
+  await seedListing(breeder, { morphs: ["Lilly White"] });
+  await openAppAs(page, breeder, "/animals");
+  await getButton(page, /^Juniper/).waitFor();
+  await disconnectFromApi(page, apiUrl);
+  await getButton(page, /^Juniper/).click();
+  await captureWhenVisible(getButton(page, "View listing"), "detail-listed-offline");
+
+  await getButton(page, "Edit").click();
+  await page.getByRole("radio", { name: "Sold" }).click();
+  await getButton(page, "Save").click();
+  await captureWhenVisible(page.getByText("Juniper is listed for sale"), "editor-ends-listing");
 });

@@ -6,11 +6,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from lamella.accounts.locking import lock_user
 from lamella.accounts.models import User
-from lamella.breeding.models import BreedingRecord
+from lamella.breeding.models import Animal, BreedingRecord
 from lamella.core.runtime import Transaction
 
 # The key in `field_updated_at` whose time applies to each field that has not been edited since the creation.
@@ -68,6 +69,13 @@ def begin_edit(transaction: Transaction, *, owner_id: UUID, updated_at: datetime
         edited_at=min(updated_at or transaction.now, transaction.now),
         now=transaction.now,
     )
+
+
+def advance_animal_revision(session: Session, *, owner_id: UUID, animal_id: UUID) -> None:
+    """Include `animal_id` in the next sync of each device. The caller holds the row lock of `owner_id`."""
+    owner = session.get_one(User, owner_id)
+    owner.record_revision += 1
+    session.execute(update(Animal).where(Animal.id == animal_id).values(revision=owner.record_revision))
 
 
 def _omit_unchanged(record: BreedingRecord, values: Mapping[str, Any]) -> dict[str, Any]:

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Path, Query
 
 from lamella.accounts.dependencies import CurrentBreeder, CurrentUser
 from lamella.breeding import animal_service, clutch_service, pairing_service, sync_service
+from lamella.breeding.animal_records import load_animal_record
 from lamella.breeding.edits import begin_edit
 from lamella.breeding.schemas import (
     AnimalCreate,
@@ -45,7 +46,7 @@ def put_animal(
 ) -> AnimalRecord:
     edit = begin_edit(transaction, owner_id=breeder.id, updated_at=body.updated_at)
     animal = animal_service.put_animal(edit, animal_id=animal_id, values=body)
-    return sync_service.build_animal_record(animal, public_url=transaction.public_url)
+    return load_animal_record(transaction, animal_id=animal.id)
 
 
 @router.patch("/animals/{id}")
@@ -53,7 +54,7 @@ def patch_animal(
     animal_id: RecordId, body: AnimalUpdate, breeder: CurrentBreeder, transaction: CurrentTransaction
 ) -> AnimalRecord:
     animal = animal_edits.patch_animal(transaction, owner_id=breeder.id, animal_id=animal_id, values=body)
-    return sync_service.build_animal_record(animal, public_url=transaction.public_url)
+    return load_animal_record(transaction, animal_id=animal.id)
 
 
 @router.delete("/animals/{id}", status_code=204)

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from pydantic import MISSING, AwareDatetime, Field, StringConstraints
 
 from lamella.breeding.models import AnimalStatus, EggStatus, Sex
 from lamella.core.schemas import MAX_NAME_LENGTH, ApiModel, Description, Name
+from lamella.listings.models import ListingStatus
 from lamella.media.schemas import Photo, PhotoUrl
 
 MIN_YEAR = 1950
@@ -126,6 +128,15 @@ class SyncedRecord(ApiModel):
     created_at: datetime
 
 
+class ActiveListing(ApiModel):
+    """An available or reserved listing that is not hidden."""
+
+    id: UUID
+    status: ListingStatus
+    price: Decimal
+    currency: str
+
+
 class AnimalRecord(SyncedRecord):
     name: str
     species: str
@@ -140,6 +151,7 @@ class AnimalRecord(SyncedRecord):
     external_dam: str | None
     photos: list[Photo]
     notes: str
+    active_listing: ActiveListing | None
 
 
 class PairingRecord(SyncedRecord):

@@ -3,16 +3,16 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, and_, select
 
 from lamella.accounts.locking import lock_user
 from lamella.accounts.models import User
+from lamella.breeding.animal_records import load_animal_records
 from lamella.breeding.checkpoints import find_sync_token, issue_sync_token
 from lamella.breeding.lookup import RecordT
 from lamella.breeding.models import Animal, Clutch, Egg, Pairing
-from lamella.breeding.schemas import AnimalRecord, ClutchRecord, EggRecord, PairingRecord, RecordChanges
+from lamella.breeding.schemas import ClutchRecord, EggRecord, PairingRecord, RecordChanges
 from lamella.core.runtime import Transaction
-from lamella.media.schemas import build_photos
 
 
 def list_record_changes(
@@ -36,24 +36,21 @@ def list_record_changes(
     return _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
 
 
-def build_animal_record(animal: Animal, *, public_url: str) -> AnimalRecord:
-    fields = {name: getattr(animal, name) for name in AnimalRecord.model_fields}
-    return AnimalRecord.model_validate(fields | {"photos": build_photos(animal.photos, public_url=public_url)})
-
-
 def _load_changes(transaction: Transaction, *, owner_id: UUID, since_revision: int) -> RecordChanges:
     # Under READ COMMITTED, a write between the four queries could add an egg whose clutch is missing.
     owner = lock_user(transaction.session, user_id=owner_id)
 
+    def build_condition(model: type[RecordT]) -> ColumnElement[bool]:
+        return and_(model.owner_id == owner_id, model.revision > since_revision)
+
     def load_changed(model: type[RecordT]) -> Iterable[RecordT]:
-        statement = select(model).where(model.owner_id == owner.id, model.revision > since_revision)
-        return transaction.session.scalars(statement.order_by(model.revision))
+        return transaction.session.scalars(select(model).where(build_condition(model)).order_by(model.revision))
 
     return RecordChanges(
         revision=owner.record_revision,
         sync_token=issue_sync_token(transaction, owner=owner),
         is_snapshot=since_revision == 0,
-        animals=[build_animal_record(animal, public_url=transaction.public_url) for animal in load_changed(Animal)],
+        animals=load_animal_records(transaction, condition=build_condition(Animal)),
         pairings=[PairingRecord.model_validate(pairing) for pairing in load_changed(Pairing)],
         clutches=[ClutchRecord.model_validate(clutch) for clutch in load_changed(Clutch)],
         eggs=[EggRecord.model_validate(egg) for egg in sorted(load_changed(Egg), key=lambda egg: egg.index)],

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from lamella.accounts.locking import lock_user
 from lamella.accounts.models import User
+from lamella.breeding.edits import advance_animal_revision
 from lamella.breeding.models import Animal, AnimalStatus
 from lamella.core.errors import ConflictError, ForbiddenError, NotFoundError
 from lamella.core.runtime import Transaction
@@ -65,7 +66,7 @@ def set_listing_status(transaction: Transaction, *, breeder: User, listing: List
 
 
 def apply_animal_change(transaction: Transaction, *, animal: Animal) -> None:
-    """Make the listings of `animal` follow its edit or deletion."""
+    """Make the listings of `animal` follow its edit or deletion, which has already advanced its revision."""
     statement = select(Listing).where(Listing.animal_id == animal.id, Listing.status != ListingStatus.WITHDRAWN)
     for listing in transaction.session.scalars(statement).all():
         # A deleted animal has no name or photo left to show, so its sold listings are withdrawn too.
@@ -73,7 +74,7 @@ def apply_animal_change(transaction: Transaction, *, animal: Animal) -> None:
             listing.status = ListingStatus.WITHDRAWN
         elif animal.status == AnimalStatus.SOLD:
             listing.status = ListingStatus.SOLD
-        _flush_listing(transaction, listing=listing)
+        _update_derived_rows(transaction, listing=listing)
 
 
 def set_listing_hidden(transaction: Transaction, *, listing_id: UUID, hidden: bool) -> None:
@@ -84,6 +85,12 @@ def set_listing_hidden(transaction: Transaction, *, listing_id: UUID, hidden: bo
 
 
 def _flush_listing(transaction: Transaction, *, listing: Listing) -> None:
+    # The synced record of the animal includes its active listing.
+    advance_animal_revision(transaction.session, owner_id=listing.breeder_id, animal_id=listing.animal_id)
+    _update_derived_rows(transaction, listing=listing)
+
+
+def _update_derived_rows(transaction: Transaction, *, listing: Listing) -> None:
     transaction.session.flush()
     index_listing(transaction, listing=listing)
     if listing.hidden or listing.status == ListingStatus.WITHDRAWN:

@@ -25,6 +25,6 @@ def update_listing(breeder, listing, **fields):
     return patch_listing(breeder, listing, **fields).raise_for_status().json()
 
 
-def hide_listing(runtime, listing):
+def hide_listing(runtime, listing, *, hidden=True):
     with runtime.open_transaction() as transaction:
-        set_listing_hidden(transaction, listing_id=UUID(listing["id"]), hidden=True)
+        set_listing_hidden(transaction, listing_id=UUID(listing["id"]), hidden=hidden)

@@ -11,12 +11,11 @@ const STATUS_ICONS = { active: "refresh", sold: "pricetag-outline", deceased: "l
 
 interface AnimalMenuSheetProps extends SheetState {
   animal: LocalAnimal;
-  hasActiveListing: boolean;
   onDelete: () => void;
 }
 
-export function AnimalMenuSheet({ animal, hasActiveListing, onDelete, isOpen, onClose }: AnimalMenuSheetProps) {
-  const changeStatus = useAnimalStatusChange(animal, hasActiveListing);
+export function AnimalMenuSheet({ animal, onDelete, isOpen, onClose }: AnimalMenuSheetProps) {
+  const changeStatus = useAnimalStatusChange(animal);
   const statusActions = ANIMAL_STATUSES.filter((status) => status !== animal.status).map((status) => ({
     icon: STATUS_ICONS[status],
     label: t(`breeding.menu.markAs.${status}`),

@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import type { ListingSummary } from "@/api/schema";
 import { PendingEditsNotice } from "@/components/breeding/pending-edits-notice";
 import { SyncBadge } from "@/components/breeding/sync-badge";
 import { SexIcon } from "@/components/catalog/sex-icon";
@@ -21,12 +20,7 @@ import { formatDate } from "@/utils/date-text";
 import { parseMorph } from "@/utils/morph-notation";
 import { formatPrice } from "@/utils/number-text";
 
-interface AnimalOverviewProps {
-  animal: LocalAnimal;
-  listing: ListingSummary | undefined;
-}
-
-export function AnimalOverview({ animal, listing }: AnimalOverviewProps) {
+export function AnimalOverview({ animal }: { animal: LocalAnimal }) {
   const speciesName = useSpeciesName(animal.species);
   const syncStatus = useRecordSyncStatus(animal.id);
   return (
@@ -50,7 +44,7 @@ export function AnimalOverview({ animal, listing }: AnimalOverviewProps) {
         </HStack>
       )}
       {syncStatus === "rejected" && <PendingEditsNotice />}
-      <AnimalStats animal={animal} listing={listing} />
+      <AnimalStats animal={animal} />
       {animal.notes !== "" && (
         <ContentSection title={t("breeding.fields.notes")}>
           <Card>
@@ -62,7 +56,8 @@ export function AnimalOverview({ animal, listing }: AnimalOverviewProps) {
   );
 }
 
-function AnimalStats({ animal: { sex, hatchDate, season, status }, listing }: AnimalOverviewProps) {
+function AnimalStats({ animal }: { animal: LocalAnimal }) {
+  const { sex, hatchDate, season, status, activeListing: listing } = animal;
   const currentDate = useCurrentDate();
   const hasAge = hatchDate !== null && status !== "deceased";
   return (

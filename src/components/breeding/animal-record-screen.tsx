@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 
-import type { ListingSummary } from "@/api/schema";
 import { AnimalMenuSheet } from "@/components/breeding/animal-menu-sheet";
 import { AnimalOverview } from "@/components/breeding/animal-overview";
 import { AnimalPairingsSection } from "@/components/breeding/animal-pairings-section";
@@ -12,7 +11,6 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { HeroScreen } from "@/components/ui/hero-screen";
 import { IconButton } from "@/components/ui/icon-button";
-import { useActiveListing } from "@/hooks/breeding/use-active-listing";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
 import { useRecordActions } from "@/hooks/breeding/use-record-actions";
 import { useRecordsQuery } from "@/hooks/breeding/use-records-query";
@@ -24,28 +22,21 @@ import type { LocalAnimal } from "@/utils/breeding/record-types";
 
 export function AnimalRecordScreen({ animalId }: { animalId: string }) {
   const records = useBreedingRecords();
-  const listing = useActiveListing(animalId);
   const { deleteAnimal } = useRecordActions();
   const { record: animal, confirmDeletion } = useDeletableRecord({
     record: records.animals.get(animalId),
-    describeDeletion: (record) => describeAnimalDeletion(records, record, listing !== undefined),
+    describeDeletion: (record) => describeAnimalDeletion(records, record),
     deleteRecord: deleteAnimal,
   });
 
   if (!animal) return <MissingAnimalScreen />;
-  return <AnimalProfile animal={animal} listing={listing} onDelete={confirmDeletion} />;
+  return <AnimalProfile animal={animal} onDelete={confirmDeletion} />;
 }
 
-interface AnimalProfileProps {
-  animal: LocalAnimal;
-  listing: ListingSummary | undefined;
-  onDelete: () => void;
-}
-
-function AnimalProfile({ animal, listing, onDelete }: AnimalProfileProps) {
+function AnimalProfile({ animal, onDelete }: { animal: LocalAnimal; onDelete: () => void }) {
   const { refreshRecords } = useRecordsQuery();
   const menuSheet = useDisclosure();
-  const { id } = animal;
+  const { id, activeListing } = animal;
 
   const actions = (
     <>
@@ -53,8 +44,8 @@ function AnimalProfile({ animal, listing, onDelete }: AnimalProfileProps) {
       <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={menuSheet.onOpen} />
     </>
   );
-  const listingAction = listing
-    ? { label: t("breeding.detail.viewListing"), onPress: () => router.push(`/l/${listing.id}`) }
+  const listingAction = activeListing
+    ? { label: t("breeding.detail.viewListing"), onPress: () => router.push(`/l/${activeListing.id}`) }
     : { label: t("breeding.detail.listForSale"), onPress: () => router.push(`/listings/new?animalId=${id}`) };
   const footer = (
     <ButtonRow>
@@ -77,11 +68,11 @@ function AnimalProfile({ animal, listing, onDelete }: AnimalProfileProps) {
       footer={footer}
       onRefresh={refreshRecords}
     >
-      <AnimalOverview animal={animal} listing={listing} />
+      <AnimalOverview animal={animal} />
       <PedigreeSection animal={animal} />
       <AnimalPairingsSection animal={animal} />
       <OffspringSection animalId={id} />
-      <AnimalMenuSheet {...menuSheet} animal={animal} hasActiveListing={listing !== undefined} onDelete={onDelete} />
+      <AnimalMenuSheet {...menuSheet} animal={animal} onDelete={onDelete} />
     </HeroScreen>
   );
 }

@@ -10,22 +10,14 @@ import { StackScreen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { VStack } from "@/components/ui/stack";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
-import { useOwnListings } from "@/hooks/listings/use-own-listings";
 import { t } from "@/i18n";
 import { filterAnimalsByQuery, orderAnimals } from "@/utils/breeding/animal-search";
-import { isListingActive } from "@/utils/listings/listing-status";
 
 export function ListableAnimalsScreen() {
   const [searchText, setSearchText] = useState("");
   const { animals } = useBreedingRecords();
-  // Only the newest page is known here. Choosing an animal with an older listing leads to that listing.
-  const listedAnimalIds = new Set(
-    useOwnListings()
-      .data?.filter(isListingActive)
-      .map(({ animalId }) => animalId),
-  );
   const listableAnimals = orderAnimals(animals.values(), "name").filter(
-    ({ id, status }) => status === "active" && !listedAnimalIds.has(id),
+    ({ status, activeListing }) => status === "active" && !activeListing,
   );
 
   const header = listableAnimals.length > 0 && (

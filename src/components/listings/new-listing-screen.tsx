@@ -15,10 +15,9 @@ import { RowsSkeleton } from "@/components/ui/skeleton";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
 import { useNewListingForm } from "@/hooks/listings/use-listing-forms";
-import { useDefaultCurrency, useOwnListings } from "@/hooks/listings/use-own-listings";
+import { useDefaultCurrency } from "@/hooks/listings/use-own-listings";
 import { t } from "@/i18n";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
-import { isListingActive } from "@/utils/listings/listing-status";
 import { isActionAllowed } from "@/utils/membership/tier-limits";
 
 /** Asks for an animal unless `animalId` names one. The draft of the form outlives each message that replaces it. */
@@ -26,7 +25,7 @@ export function NewListingScreen({ animalId = "" }: { animalId?: string }) {
   const { limits, usage } = useAccount();
   const animal = useBreedingRecords().animals.get(animalId);
   const defaultCurrency = useDefaultCurrency();
-  const activeListing = useOwnListings({ animalId: animal?.id }).data?.find(isListingActive);
+  const activeListing = animal?.activeListing;
 
   if (animal && activeListing) {
     return (

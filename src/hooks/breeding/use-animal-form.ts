@@ -6,6 +6,7 @@ import { ApiError, hasErrorCode } from "@/api/api-error";
 import type { Sex } from "@/api/schema";
 import { useAnimalLimit } from "@/hooks/breeding/use-animal-limit";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { useConfirmListingEnd } from "@/hooks/breeding/use-confirm-listing-end";
 import { useRecordActions } from "@/hooks/breeding/use-record-actions";
 import { useEditorForm, type EditorForm } from "@/hooks/forms/use-editor-form";
 import { useCurrentDate } from "@/hooks/use-current-date";
@@ -35,6 +36,7 @@ export function useAnimalForm(animal: LocalAnimal | undefined, initialSex: Sex |
   const currentDate = useCurrentDate();
   const { insertAnimal, updateAnimal } = useRecordActions();
   const { activeCount, isAtLimit, isOverLimit } = useAnimalLimit();
+  const confirmListingEnd = useConfirmListingEnd();
   // Fixed at the first render, so that a save does not revert what another device changed in the meantime.
   const [initialValues] = useState(() => (animal ? getAnimalValues(animal) : undefined));
   const [isSaved, setIsSaved] = useState(false);
@@ -64,6 +66,16 @@ export function useAnimalForm(animal: LocalAnimal | undefined, initialSex: Sex |
   });
   const status = useWatch({ control: editor.form.control, name: "status" });
 
-  // The animal that fills the last slot must not bring up the limit while its editor closes.
-  return { ...editor, isBlockedByLimit: !isSaved && exceedsLimit(status) };
+  async function submitAfterConfirmation(): Promise<void> {
+    const isStatusChanged = status !== initialValues?.status;
+    if (animal && isStatusChanged && !(await confirmListingEnd(animal, status))) return;
+    editor.submitForm();
+  }
+
+  return {
+    ...editor,
+    submitForm: () => void submitAfterConfirmation(),
+    // The animal that fills the last slot must not bring up the limit while its editor closes.
+    isBlockedByLimit: !isSaved && exceedsLimit(status),
+  };
 }

@@ -5,7 +5,7 @@ import { usePagedQuery, type PagedQuery } from "@/hooks/use-paged-query";
 import { listingQueryKeys } from "@/state/listings/listing-cache";
 import { deviceCurrency } from "@/utils/locale";
 
-export function useOwnListings(filter: { status?: ListingStatus; animalId?: string } = {}): PagedQuery<ListingSummary> {
+export function useOwnListings(filter: { status?: ListingStatus } = {}): PagedQuery<ListingSummary> {
   const api = useApi();
   return usePagedQuery({
     queryKey: [...listingQueryKeys.own, filter],

@@ -26,8 +26,14 @@ interface ConfirmedState {
 // Keyed by the user's queue, so that `deleteUserState` drops both from memory.
 const storesByQueue = new WeakMap<object, StoreApi<ConfirmedState>>();
 
+/** A batch without a token also lacks `activeListing`, which the snapshot of the next sync brings. */
+function migrateBatch(batch: RecordBatch): RecordBatch {
+  if (batch.syncToken) return batch;
+  return { ...batch, animals: batch.animals.map((animal) => ({ ...animal, activeListing: null })) };
+}
+
 function readBatches(userId: string, name: string): RecordBatch[] {
-  return JSON.parse(deviceStorage.getItem(getUserStorageKey(userId, name)) ?? "[]");
+  return JSON.parse(deviceStorage.getItem(getUserStorageKey(userId, name)) ?? "[]").map(migrateBatch);
 }
 
 function writeBatches(userId: string, name: string, batches: RecordBatch[]): void {

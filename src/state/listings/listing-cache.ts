@@ -12,7 +12,7 @@ export const listingQueryKeys = {
   savedIds: [...root, "savedIds"],
 };
 
-/** Refetches every list, count and chat that shows a listing, and the breeding records, which a sale changes. */
+/** Refetches every list, count and chat that shows a listing, and the breeding records, which include it. */
 export function invalidateListings(): void {
   void invalidateQueryKeys(root, queryKeyRoots.breeders, queryKeyRoots.chat, queryKeyRoots.account);
 }

@@ -22,7 +22,7 @@ export function resolveSeason(values: Pick<AnimalFormValues, "season" | "hatchDa
   return values.season ?? getCalendarYear(values.hatchDate ?? currentDate);
 }
 
-export function getAnimalValues({ id, isDeleted, createdAt, ...values }: LocalAnimal): AnimalValues {
+export function getAnimalValues({ id, isDeleted, createdAt, activeListing, ...values }: LocalAnimal): AnimalValues {
   return values;
 }
 

@@ -21,6 +21,7 @@ function addHatchling(draft: MutableRecords, eggId: string, pairing: PairingReco
     morphs: [],
     photos: [],
     notes: "",
+    activeListing: null,
     ...removedHatchling,
     isDeleted: false,
     status: "active",
@@ -37,7 +38,7 @@ function addHatchling(draft: MutableRecords, eggId: string, pairing: PairingReco
 function removeUnreferencedHatchling(draft: MutableRecords, animalId: string): void {
   const hatchling = draft.animals.get(animalId);
   const isReferenced = listOffspring(draft, animalId).length > 0 || listAnimalPairings(draft, animalId).length > 0;
-  if (hatchling && !isReferenced) storeAnimal(draft, { ...hatchling, isDeleted: true });
+  if (hatchling && !hatchling.activeListing && !isReferenced) storeAnimal(draft, { ...hatchling, isDeleted: true });
 }
 
 export function applyEggUpdate(draft: MutableRecords, eggId: string, update: EggUpdate): void {

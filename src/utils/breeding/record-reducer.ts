@@ -2,16 +2,22 @@ import { removeClutch, storeClutch } from "@/utils/breeding/clutch-reducer";
 import { applyEggUpdate } from "@/utils/breeding/egg-reducer";
 import { findPedigreeNode } from "@/utils/breeding/lineage";
 import { copyRecords, storeAnimal } from "@/utils/breeding/record-tables";
-import type { BreedingRecords, DatedMutation, MutableRecords } from "@/utils/breeding/record-types";
+import type { AnimalValues, BreedingRecords, DatedMutation, MutableRecords } from "@/utils/breeding/record-types";
 
 function updateRow<Row>(table: Map<string, Row>, id: string, values: NoInfer<Partial<Row>>): void {
   const row = table.get(id);
   if (row) table.set(id, { ...row, ...values });
 }
 
+function updateAnimal(draft: MutableRecords, animalId: string, values: Partial<AnimalValues>): void {
+  const endsListing = values.status !== undefined && values.status !== "active";
+  updateRow(draft.animals, animalId, endsListing ? { ...values, activeListing: null } : values);
+}
+
 function replaceWithTombstone(draft: MutableRecords, animalId: string): void {
   const animal = draft.animals.get(animalId);
-  if (animal) storeAnimal(draft, { ...animal, isDeleted: true, name: "", morphs: [], photos: [], notes: "" });
+  if (!animal) return;
+  storeAnimal(draft, { ...animal, isDeleted: true, name: "", morphs: [], photos: [], notes: "", activeListing: null });
 }
 
 function removePairing(draft: MutableRecords, pairingId: string): void {
@@ -26,10 +32,10 @@ function applyMutation(draft: MutableRecords, mutation: DatedMutation): void {
   const newRow = { id, isDeleted: false, createdAt: mutation.updatedAt };
   switch (mutation.type) {
     case "animal.create":
-      if (!findPedigreeNode(draft, id)) draft.animals.set(id, { ...newRow, ...mutation.values });
-      return;
+      if (findPedigreeNode(draft, id)) return;
+      return storeAnimal(draft, { ...newRow, ...mutation.values, activeListing: null });
     case "animal.update":
-      return updateRow(draft.animals, id, mutation.values);
+      return updateAnimal(draft, id, mutation.values);
     case "animal.delete":
       return replaceWithTombstone(draft, id);
     case "pairing.create":

@@ -25,14 +25,13 @@ export function getAnimalName(records: BreedingRecords, animalId: string): strin
 
 export function describeAnimalDeletion(
   records: BreedingRecords,
-  { id, name }: LocalAnimal,
-  hasActiveListing: boolean,
+  { id, name, activeListing }: LocalAnimal,
 ): { title: string; message: string } {
   const offspringCount = listOffspring(records, id).length;
   const sentences = [
     t("breeding.deletion.message"),
     offspringCount > 0 && t("breeding.deletion.offspring", { count: offspringCount }),
-    hasActiveListing && t("breeding.deletion.listing"),
+    activeListing && t("breeding.deletion.listing"),
   ];
   return { title: t("breeding.deletion.title", { name }), message: sentences.filter(Boolean).join(" ") };
 }

@@ -18,7 +18,7 @@ type ReadonlyTable<Table> = Table extends Map<string, infer Row> ? ReadonlyMap<s
 export type BreedingRecords = { readonly [Name in keyof MutableRecords]: ReadonlyTable<MutableRecords[Name]> };
 
 type EditableFields<Row> = Omit<Row, "id" | "isDeleted" | "createdAt">;
-export type AnimalValues = EditableFields<LocalAnimal>;
+export type AnimalValues = Omit<EditableFields<LocalAnimal>, "activeListing">;
 export type PairingValues = EditableFields<PairingRecord>;
 export type ClutchValues = EditableFields<ClutchRecord>;
 type ClutchValuesWithEggs = ClutchValues & { eggIds: string[] };

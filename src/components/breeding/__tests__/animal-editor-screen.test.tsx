@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { AnimalEditorScreen, ExistingAnimalEditorScreen } from "@/components/breeding/animal-editor-screen";
-import { buildAnimal, buildPairWithClutch, listQueuedMutations, preloadRecords } from "@/test/factories/records";
+import {
+  buildAnimal,
+  buildListedAnimal,
+  buildPairWithClutch,
+  listQueuedMutations,
+  preloadRecords,
+} from "@/test/factories/records";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
@@ -77,4 +83,17 @@ it("names the pairing that a sex change contradicts", async () => {
   await pressButton("Save");
 
   expect(await screen.findByText(/paired with Pearl in 2026/)).toBeOnTheScreen();
+});
+
+it("asks before a status change ends a listing", async () => {
+  preloadRecords({ animals: [buildListedAnimal()] });
+  const { services } = await renderWithProviders(<ExistingAnimalEditorScreen animalId="animal-1" />);
+
+  await pressControl("radio", "Deceased");
+  await pressButton("Save");
+
+  await expectSavedValues({ status: "deceased" });
+  expect(services.confirmAction).toHaveBeenCalledWith(
+    expect.objectContaining({ message: "The listing will be withdrawn." }),
+  );
 });

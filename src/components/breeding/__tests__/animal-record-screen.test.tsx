@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { AnimalRecordScreen } from "@/components/breeding/animal-record-screen";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
-import { buildAnimal, listQueuedMutations, preloadRecords } from "@/test/factories/records";
+import { buildAnimal, buildListedAnimal, listQueuedMutations, preloadRecords } from "@/test/factories/records";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
@@ -39,4 +39,39 @@ it("opens Membership instead of making an animal active at the limit", async () 
 
   expect(view.getPathname()).toBe("/membership");
   expect(listQueuedMutations()).toEqual([]);
+});
+
+describe("with an active listing", () => {
+  beforeEach(() => preloadRecords({ animals: [buildListedAnimal()] }));
+
+  it("keeps the status if the user declines to end the listing", async () => {
+    const services = { confirmAction: async () => false };
+    await renderWithProviders(<AnimalRecordScreen animalId="animal-1" />, { services });
+
+    await pressButton("More options");
+    await chooseSheetAction("Mark as sold");
+
+    expect(listQueuedMutations()).toEqual([]);
+  });
+
+  it("offers no Undo after a sale", async () => {
+    await renderWithProviders(<AnimalRecordScreen animalId="animal-1" />);
+
+    await pressButton("More options");
+    await chooseSheetAction("Mark as sold");
+    await screen.findByText(/^Juniper .*sold/);
+
+    expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
+  });
+
+  it("says that a deletion withdraws the listing", async () => {
+    const { services } = await renderWithProviders(<AnimalRecordScreen animalId="animal-1" />);
+
+    await pressButton("More options");
+    await chooseSheetAction("Delete");
+
+    expect(services.confirmAction).toHaveBeenCalledWith(
+      expect.objectContaining({ message: expect.stringMatching(/listing .*withdrawn/) }),
+    );
+  });
 });

@@ -4,13 +4,13 @@ import { NewListingScreen } from "@/components/listings/new-listing-screen";
 import { enqueueMutation } from "@/state/breeding/record-queue";
 import { buildAccount } from "@/test/factories/accounts";
 import { buildListingDetail, buildListingSummary } from "@/test/factories/listings";
-import { buildAnimal, buildRecordChanges, preloadRecords } from "@/test/factories/records";
+import { buildAnimal, buildListedAnimal, buildRecordChanges, preloadRecords } from "@/test/factories/records";
 import { createErrorResponse, type ApiRoutes } from "@/test/fake-api";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
-function renderNewListing(routes: ApiRoutes) {
-  preloadRecords({ animals: [buildAnimal()] });
+function renderNewListing(routes: ApiRoutes, animal = buildAnimal()) {
+  preloadRecords({ animals: [animal] });
   return renderWithProviders(<NewListingScreen animalId="animal-1" />, {
     routes: { "GET /me/listings": { items: [], nextCursor: null }, "GET /records": buildRecordChanges(), ...routes },
   });
@@ -53,9 +53,18 @@ it("defaults to the currency of the newest listing", async () => {
 });
 
 it("offers the existing listing of an animal that is already listed", async () => {
-  const { view } = await renderNewListing({ "GET /me/listings": { items: [buildListingSummary()], nextCursor: null } });
+  const { view } = await renderNewListing({}, buildListedAnimal());
 
   await pressButton("View listing");
 
   expect(view.getPathname()).toBe("/l/listing-1");
+});
+
+it("offers only the animals without an active listing", async () => {
+  preloadRecords({ animals: [buildListedAnimal(), buildAnimal({ id: "pearl", name: "Pearl" })] });
+
+  await renderWithProviders(<NewListingScreen />, { routes: { "GET /me/listings": { items: [], nextCursor: null } } });
+
+  expect(screen.getByRole("button", { name: /^Pearl/ })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Juniper/ })).not.toBeOnTheScreen();
 });

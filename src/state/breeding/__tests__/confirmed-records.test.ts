@@ -37,3 +37,17 @@ it("serializes only the changed record of 3,000", () => {
 
   expect(setItem.mock.calls.join().length).toBeLessThan(1_000);
 });
+
+it.each(["snapshot", "journal"])("opens a %s that release 1.0.0 stored", (name) => {
+  deviceStorage.setItem(
+    `user/user-1/records/v1/${name}`,
+    `[{"revision":9,"pairings":[],"clutches":[],"eggs":[],"animals":[
+      {"id":"animal-1","isDeleted":false,"createdAt":"2026-01-15T12:00:00Z","name":"Juniper","species":"crested_gecko",
+       "sex":"female","morphs":[],"status":"active","hatchDate":null,"season":2026,"sireId":null,"damId":null,
+       "externalSire":null,"externalDam":null,"photos":[],"notes":""}]}]`,
+  );
+
+  const { revision, records } = getConfirmedRecordStore(USER_ID).getState();
+
+  expect([revision, records.animals.get("animal-1")]).toEqual([9, buildAnimal({ activeListing: null })]);
+});

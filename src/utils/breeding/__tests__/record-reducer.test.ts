@@ -1,4 +1,4 @@
-import { buildAnimal, buildPairWithClutch, buildRecords } from "@/test/factories/records";
+import { buildAnimal, buildEgg, buildListedAnimal, buildPairWithClutch, buildRecords } from "@/test/factories/records";
 import { getAnimalValues } from "@/utils/breeding/animal-schema";
 import { applyMutations } from "@/utils/breeding/record-reducer";
 import { listClutchEggs } from "@/utils/breeding/record-tables";
@@ -49,6 +49,35 @@ it("does not recreate an animal that another device deleted", () => {
   const records = reduceMutations([{ type: "animal.create", recordId: "june", values }], confirmedRecords);
 
   expect(records.animals.size).toBe(0);
+});
+
+it("keeps the listing of a renamed animal", () => {
+  const rename: RecordMutation = { type: "animal.update", recordId: "animal-1", values: { name: "June" } };
+
+  const records = reduceMutations([rename], buildRecords({ animals: [buildListedAnimal()] }));
+
+  expect(records.animals.get("animal-1")?.activeListing?.id).toBe("listing-1");
+});
+
+it.each(["sold", "deceased"] as const)("does not reopen the listing of an animal that was marked %s", (status) => {
+  const mutations: RecordMutation[] = [
+    { type: "animal.update", recordId: "animal-1", values: { status } },
+    { type: "animal.update", recordId: "animal-1", values: { status: "active" } },
+  ];
+
+  const records = reduceMutations(mutations, buildRecords({ animals: [buildListedAnimal()] }));
+
+  expect(records.animals.get("animal-1")?.activeListing).toBeNull();
+});
+
+it("keeps a listed hatchling when its hatch is undone", () => {
+  const confirmedRecords = buildRecords({
+    ...buildPairWithClutch(),
+    animals: [buildListedAnimal({ id: "egg-2" })],
+    eggs: [buildEgg({ id: "egg-2", status: "hatched", hatchedAnimalId: "egg-2" })],
+  });
+
+  expect(reduceMutations([UNDO_HATCH], confirmedRecords).animals.has("egg-2")).toBe(true);
 });
 
 it("creates the eggs of a new clutch", () => {
