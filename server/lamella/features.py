@@ -13,6 +13,7 @@ from lamella.editor.router import router as editor_router
 from lamella.inbreeding.router import router as inbreeding_router
 from lamella.labels.router import router as labels_router
 from lamella.listings.router import router as listings_router
+from lamella.media.jobs import JOBS as MEDIA_JOBS
 from lamella.media.router import router as media_router
 from lamella.membership.router import router as membership_router
 from lamella.moderation.router import router as moderation_router
@@ -52,4 +53,4 @@ ROUTERS = [
     editor_router,
 ]
 
-JOBS = [*ACCOUNTS_JOBS, *CHAT_JOBS, *NOTIFICATIONS_JOBS, *POSTS_JOBS, *SEARCH_JOBS]
+JOBS = [*ACCOUNTS_JOBS, *CHAT_JOBS, *MEDIA_JOBS, *NOTIFICATIONS_JOBS, *POSTS_JOBS, *SEARCH_JOBS]

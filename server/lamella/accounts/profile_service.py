@@ -1,12 +1,15 @@
 """Reads and edits the signed-in user's own profile."""
 
+from uuid import UUID
+
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
 from lamella.accounts.schemas import Account, AccountUpdate
 from lamella.core.runtime import Transaction
+from lamella.media.models import StoredPhoto
 from lamella.media.schemas import build_optional_photo
-from lamella.media.service import resolve_optional_photo_url
+from lamella.media.service import resolve_remaining_photo_urls
 from lamella.membership.tiers import TIER_LIMITS
 from lamella.membership.usage import get_tier_usage
 
@@ -51,9 +54,9 @@ def build_account(transaction: Transaction, *, user: User) -> Account:
 def update_profile(session: Session, *, user: User, values: AccountUpdate) -> None:
     for name, value in values.model_dump(by_alias=False, exclude_unset=True).items():
         if name == "avatar_url":
-            user.avatar = resolve_optional_photo_url(session, owner_id=user.id, photo_url=value)
+            user.avatar = _resolve_profile_photo(session, user_id=user.id, photo_url=value, current_photo=user.avatar)
         elif name == "cover_url":
-            user.cover = resolve_optional_photo_url(session, owner_id=user.id, photo_url=value)
+            user.cover = _resolve_profile_photo(session, user_id=user.id, photo_url=value, current_photo=user.cover)
         elif name in {"story", "policy"}:
             setattr(user, name, value or None)
         elif name in {"lat", "lng"} and value is not None:
@@ -61,3 +64,13 @@ def update_profile(session: Session, *, user: User, values: AccountUpdate) -> No
         else:
             setattr(user, name, value)
     session.flush()
+
+
+def _resolve_profile_photo(
+    session: Session, *, user_id: UUID, photo_url: str | None, current_photo: StoredPhoto | None
+) -> StoredPhoto | None:
+    """Return the photo to store. A deleted `photo_url` was replaced on another device, so `current_photo` stays."""
+    if photo_url is None:
+        return None
+    photos = resolve_remaining_photo_urls(session, owner_id=user_id, photo_urls=[photo_url])
+    return photos[0] if photos else current_photo

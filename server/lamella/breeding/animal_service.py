@@ -12,7 +12,7 @@ from lamella.breeding.schemas import AnimalUpdate, AnimalValues
 from lamella.catalog.morphs import normalize_morphs
 from lamella.catalog.service import normalize_species
 from lamella.core.runtime import Transaction
-from lamella.media.service import resolve_photo_urls
+from lamella.media.service import resolve_remaining_photo_urls
 
 
 def put_animal(edit: RecordEdit, *, animal_id: UUID, values: AnimalValues) -> Animal:
@@ -87,7 +87,8 @@ def _normalize_fields(edit: RecordEdit, values: Mapping[str, Any]) -> dict[str, 
     if "species" in fields:
         fields["species"] = normalize_species(fields["species"])
     if "photo_urls" in fields:
-        fields["photos"] = resolve_photo_urls(edit.session, owner_id=edit.owner.id, photo_urls=fields.pop("photo_urls"))
+        photo_urls = fields.pop("photo_urls")
+        fields["photos"] = resolve_remaining_photo_urls(edit.session, owner_id=edit.owner.id, photo_urls=photo_urls)
     return fields
 
 

@@ -65,7 +65,8 @@ def save_story(
     if editor is None or not has_csrf_token:
         return render_form(status_code=403, notice="session_expired" if editor is None else "page_expired")
 
-    stored_story = publishing.find_story(session, story_id=story_id)
+    # The lock keeps the stored cover in use while the form repeats it.
+    stored_story = publishing.find_story(session, story_id=story_id, for_update=True)
     try:
         content = validate_story_form(session, form=form, editor=editor, story=stored_story)
     except StoryFormError as error:

@@ -40,16 +40,28 @@ def store_upload(transaction: Transaction, *, owner_id: UUID, image: ConvertedIm
     return upload.to_stored_photo()
 
 
-def resolve_photo_urls(session: Session, *, owner_id: UUID, photo_urls: Sequence[str]) -> list[StoredPhoto]:
-    """Return the uploads behind `photo_urls`, in order. Raise InvalidInputError unless `owner_id` uploaded each."""
+def resolve_remaining_photo_urls(session: Session, *, owner_id: UUID, photo_urls: Sequence[str]) -> list[StoredPhoto]:
+    """Return the uploads behind `photo_urls`, in order, and keep them from being deleted until the commit.
+
+    Deleted uploads are left out, because an offline edit or a draft can repeat a photo that another device has
+    removed. Raise InvalidInputError for an upload that does not belong to `owner_id`.
+    """
     if not photo_urls:
         return []
     keys = [_parse_key(photo_url) for photo_url in photo_urls]
-    uploads = session.scalars(select(Upload).where(Upload.key.in_(keys), Upload.owner_id == owner_id))
+    uploads = session.scalars(select(Upload).where(Upload.key.in_(keys)).with_for_update(read=True)).all()
+    if refused_keys := [upload.key for upload in uploads if upload.owner_id != owner_id]:
+        raise InvalidInputError("unknown_photo", f"keys={refused_keys} are not uploads of owner_id={owner_id}")
     photos_by_key = {upload.key: upload.to_stored_photo() for upload in uploads}
-    if unknown_keys := set(keys) - photos_by_key.keys():
-        raise InvalidInputError("unknown_photo", f"keys={sorted(unknown_keys)} are not uploads of owner_id={owner_id}")
-    return [photos_by_key[key] for key in keys]
+    return [photos_by_key[key] for key in keys if key in photos_by_key]
+
+
+def resolve_photo_urls(session: Session, *, owner_id: UUID, photo_urls: Sequence[str]) -> list[StoredPhoto]:
+    """Like `resolve_remaining_photo_urls`, for content that must not be stored without one of its photos."""
+    photos = resolve_remaining_photo_urls(session, owner_id=owner_id, photo_urls=photo_urls)
+    if len(photos) < len(photo_urls):
+        raise InvalidInputError("unknown_photo", f"photo_urls={list(photo_urls)} include a deleted upload")
+    return photos
 
 
 def resolve_optional_photo_url(session: Session, *, owner_id: UUID, photo_url: str | None) -> StoredPhoto | None:

@@ -6,7 +6,7 @@ from sqlalchemy import JSON, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lamella.core.database import TABLE_OPTIONS, Base, create_exact_string_type, generate_id
-from lamella.media.models import StoredPhoto
+from lamella.media.models import KEY_LENGTH, StoredPhoto
 
 MAX_EXCERPT_LENGTH = 200
 MAX_PUSH_TOKEN_LENGTH = 512
@@ -58,7 +58,9 @@ class Notification(Base):
     subject_id: Mapped[UUID] = mapped_column(index=True)
     parent_id: Mapped[UUID | None]
     text: Mapped[str] = mapped_column(String(MAX_EXCERPT_LENGTH))
+    # A copy of the subject's photo. It does not keep the upload in use, and is cleared when the upload is deleted.
     photo: Mapped[StoredPhoto | None] = mapped_column(JSON(none_as_null=True))
+    photo_key: Mapped[str | None] = mapped_column(create_exact_string_type(KEY_LENGTH), index=True)
     egg_reminder: Mapped[dict[str, object] | None] = mapped_column(JSON(none_as_null=True))
     is_read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]

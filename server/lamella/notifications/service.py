@@ -1,10 +1,10 @@
 """Creates and removes notifications on behalf of the other features."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, insert, select, true
+from sqlalchemy import delete, exists, func, insert, select, true, update
 from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
@@ -55,6 +55,7 @@ def notify_users(
         "parent_id": parent_id,
         "text": _create_excerpt(text),
         "photo": photo,
+        "photo_key": photo and photo["key"],
         "egg_reminder": egg_reminder and egg_reminder.model_dump(mode="json"),
         "is_read": False,
         "created_at": transaction.now,
@@ -70,6 +71,12 @@ def delete_notifications(session: Session, *, subject_id: UUID) -> None:
     """Remove the inbox entries of a hidden or deleted item. For a post, that includes those of its comments."""
     session.execute(delete(Notification).where(Notification.subject_id == subject_id))
     session.execute(delete(Notification).where(Notification.parent_id == subject_id))
+
+
+def clear_notification_photos(session: Session, *, photo_keys: Collection[str]) -> None:
+    session.execute(
+        update(Notification).where(Notification.photo_key.in_(photo_keys)).values(photo=None, photo_key=None)
+    )
 
 
 def _load_recipient_push_tokens(

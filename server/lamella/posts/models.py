@@ -19,6 +19,9 @@ class PostKind(StrEnum):
     COLUMN = "column"
 
 
+STORY_KINDS = [PostKind.STORY, PostKind.COLUMN]
+
+
 class Post(Base):
     __tablename__ = "post"
     __table_args__ = (Index("ix_post_feed", "kind", "is_draft", "published_at", "id"), TABLE_OPTIONS)

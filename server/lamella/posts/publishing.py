@@ -13,14 +13,12 @@ from sqlalchemy.orm import Session, defer
 from lamella.core.pagination import PageParameters, split_page
 from lamella.core.runtime import Transaction
 from lamella.media.models import StoredPhoto
-from lamella.notifications.models import Notification
-from lamella.notifications.service import delete_notifications
+from lamella.notifications.service import clear_notification_photos, delete_notifications
 from lamella.posts.feed_page import select_feed_page
-from lamella.posts.models import Post, PostKind, StoryBroadcast
+from lamella.posts.models import STORY_KINDS, Post, PostKind, StoryBroadcast
 from lamella.posts.visibility import PostNotFoundError
 
 WORDS_PER_MINUTE = 200
-STORY_KINDS = [PostKind.STORY, PostKind.COLUMN]
 
 StorySection = Literal["story", "column", "drafts"]
 
@@ -61,8 +59,8 @@ def save_story(transaction: Transaction, *, story_id: UUID, editor_id: UUID, con
 
 
 def _lock_story(session: Session, *, story_id: UUID) -> Post:
-    story = session.get(Post, story_id, with_for_update=True, populate_existing=True)
-    if story is None or story.kind == PostKind.LOUNGE:
+    story = find_story(session, story_id=story_id, for_update=True)
+    if story is None:
         raise PostNotFoundError(story_id)
     return story
 
@@ -93,12 +91,7 @@ def detach_editor(session: Session, *, editor_id: UUID, photo_keys: Sequence[str
     stories = update(Post).where(Post.kind.in_(STORY_KINDS))
     session.execute(stories.filter_by(author_id=editor_id, was_ever_published=True).values(author_id=None))
     session.execute(stories.where(Post.photos[0, "key"].as_string().in_(photo_keys)).values(photos=[]))
-    session.execute(
-        update(Notification)
-        .where(Notification.subject_id == Post.id, Post.kind.in_(STORY_KINDS))
-        .where(Notification.photo["key"].as_string().in_(photo_keys))
-        .values(photo=None)
-    )
+    clear_notification_photos(session, photo_keys=photo_keys)
 
 
 def list_editable_stories(
@@ -111,5 +104,6 @@ def list_editable_stories(
     return split_page(rows, limit=page.limit, get_sort_key=lambda story: (story.published_at, story.id))
 
 
-def find_story(session: Session, *, story_id: UUID) -> Post | None:
-    return session.scalar(select(Post).where(Post.id == story_id, Post.kind != PostKind.LOUNGE))
+def find_story(session: Session, *, story_id: UUID, for_update: bool = False) -> Post | None:
+    post = session.get(Post, story_id, with_for_update=for_update, populate_existing=True)
+    return post if post and post.kind in STORY_KINDS else None

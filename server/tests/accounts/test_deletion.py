@@ -103,8 +103,8 @@ def test_user_fixture_fills_every_table(runtime, user, open_socket):
 
     empty_table_names = [name for name, rows in read_tables(runtime).items() if not rows]
 
-    # Only an editor's story is broadcast.
-    assert empty_table_names == ["story_broadcast"]
+    # These hold only the position of a job.
+    assert empty_table_names == ["upload_scan", "story_broadcast"]
 
 
 def test_deletion_leaves_no_text_of_user(runtime, user):

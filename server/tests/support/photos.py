@@ -1,6 +1,9 @@
 import io
+from datetime import timedelta
 
 from PIL import Image
+
+from lamella.media.jobs import delete_expired_uploads, mark_unused_uploads
 
 
 def encode_image(image=None, image_format="JPEG", **options):
@@ -15,3 +18,10 @@ def post_photo(user, content):
 
 def upload_photo(user, content=None):
     return post_photo(user, content or encode_image()).raise_for_status().json()
+
+
+def run_photo_cleanup(runtime, clock, *, delay=timedelta(days=7)):
+    """Mark the unused uploads, and delete the expired ones after `delay`."""
+    mark_unused_uploads(runtime)
+    clock.advance_time(delay)
+    delete_expired_uploads(runtime)

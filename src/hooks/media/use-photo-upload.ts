@@ -1,29 +1,11 @@
-import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import type { ApiClient } from "@/api/client";
-import { queryKeyRoots } from "@/api/query-keys";
 import type { Photo } from "@/api/schema";
-import { isLocalPhoto, uploadPhoto, type LocalPhoto, type PhotoDraft } from "@/api/upload-photo";
+import type { LocalPhoto, PhotoDraft } from "@/api/upload-photo";
 import { useApi } from "@/hooks/use-api";
 import { useServices } from "@/hooks/use-services";
-import type { FileStore } from "@/services/types";
-
-// An upload is a query, so that a save joins the upload that its photo field already started.
-function getUploadQueryOptions(
-  api: ApiClient,
-  files: FileStore,
-  photo: LocalPhoto,
-  onProgress?: (fraction: number) => void,
-) {
-  return queryOptions({
-    queryKey: [...queryKeyRoots.uploads, photo.localPath],
-    queryFn: () => uploadPhoto(api, files, photo, onProgress),
-    staleTime: "static",
-    gcTime: Infinity,
-    retry: false,
-  });
-}
+import { getUploadQueryOptions, resolvePhoto } from "@/state/media/photo-uploads";
 
 interface PhotoUpload {
   isUploaded: boolean;
@@ -45,7 +27,5 @@ export function usePhotoUpload(photo: LocalPhoto): PhotoUpload {
 export function useResolvePhoto(): (photo: PhotoDraft) => Promise<Photo> {
   const api = useApi();
   const { files } = useServices();
-  const queryClient = useQueryClient();
-  return async (photo) =>
-    isLocalPhoto(photo) ? queryClient.fetchQuery(getUploadQueryOptions(api, files, photo)) : photo;
+  return (photo) => resolvePhoto(api, files, photo);
 }

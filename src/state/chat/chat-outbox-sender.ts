@@ -1,9 +1,9 @@
 import { ApiError, isTransientError } from "@/api/api-error";
 import type { ApiClient } from "@/api/client";
 import { emitMessage, type ApiSocket } from "@/api/socket";
-import { isLocalPhoto, uploadPhoto } from "@/api/upload-photo";
 import type { FileStore } from "@/services/types";
 import { useConnectionStore } from "@/state/connection-store";
+import { resolvePhoto } from "@/state/media/photo-uploads";
 import type { OutboxEntry } from "@/utils/chat/outbox-entry";
 
 import { cacheMessage } from "./chat-cache";
@@ -21,24 +21,16 @@ function isFinalRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && !isTransientError(error) && error.status !== 401;
 }
 
-async function resolvePhotoUrl({ userId, api, files }: SenderContext, entry: OutboxEntry): Promise<string | undefined> {
-  if (!entry.photo || !isLocalPhoto(entry.photo)) return entry.photo?.url;
-  const photo = await uploadPhoto(api, files, entry.photo);
-  updateOutboxEntry(userId, entry.id, { photo });
-  return photo.url;
-}
-
-async function sendEntry(context: SenderContext, entry: OutboxEntry): Promise<void> {
-  const { userId, socket } = context;
+async function sendEntry({ userId, socket, api, files }: SenderContext, entry: OutboxEntry): Promise<void> {
   const { id, recipient, text, listingId } = entry;
   if (!useConnectionStore.getState().isOnline) return failSendingMessages(userId);
   try {
-    const photoUrl = await resolvePhotoUrl(context, entry);
+    const photo = entry.photo && (await resolvePhoto(api, files, entry.photo));
     const message = await emitMessage(socket, {
       id,
       recipientId: recipient.id,
       text: text || null,
-      photoUrl,
+      photoUrl: photo?.url,
       listingId,
     });
     cacheMessage(userId, message);

@@ -5,7 +5,7 @@ export interface OutboxEntry {
   id: string;
   recipient: UserSummary;
   text: string;
-  /** A path on the device until its upload has succeeded. */
+  /** A path on the device, so that a late send can upload it again. Release 1.0.0 also stored the upload here. */
   photo: Photo | { localPath: string } | null;
   listingId: string | null;
   createdAt: string;

@@ -1,11 +1,15 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { addDays } from "date-fns";
 
 import type { ChatMessage } from "@/api/schema";
 import { ThreadScreen } from "@/components/chat/thread-screen";
 import { useChatDelivery } from "@/hooks/chat/use-chat-delivery";
+import { enqueueMessage } from "@/state/chat/chat-outbox";
+import { deviceStorage } from "@/state/storage";
 import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildChatMessage, peer } from "@/test/factories/chat";
 import { buildListingSummary } from "@/test/factories/listings";
+import { buildPhoto, createUploadHandler } from "@/test/factories/media";
 import type { ApiRoutes } from "@/test/fake-api";
 import { socketServer } from "@/test/fake-socket";
 import { pressButton } from "@/test/press-button";
@@ -58,6 +62,31 @@ it("resends a timed-out message with the same id when it is tapped", async () =>
 
   expect(await screen.findByText(/^Sent 9:30/)).toBeOnTheScreen();
   expect(listSentMessages()[1]).toEqual(listSentMessages()[0]);
+});
+
+it("uploads the photo again for a message that is resent a week later", async () => {
+  socketServer.acknowledgeMessage.mockRejectedValueOnce(new Error("timeout"));
+  await renderThread([], { "POST /media": createUploadHandler() });
+  const photo = { localPath: "photos/1.jpg" };
+  await act(() => enqueueMessage("user-1", { recipient: peer, text: "", photo, listingId: null }));
+  await screen.findByText(NOT_SENT_TEXT);
+  jest.setSystemTime(addDays(Date.now(), 7));
+
+  await fireEvent.press(screen.getByText(NOT_SENT_TEXT));
+
+  expect(await screen.findByText(/^Sent/)).toBeOnTheScreen();
+  expect(listSentMessages()[1]?.photoUrl).toBe(buildPhoto("upload-2").url);
+});
+
+it("sends a message that release 1.0.0 stored with its upload", async () => {
+  const photo = { url: "/1.webp", thumbnailUrl: "/1-thumbnail.webp", thumbhash: "", width: 1, height: 1 };
+  const content = { recipient: peer, text: "", photo, listingId: null };
+  const entries = [{ ...content, id: "message-9", createdAt: "2026-06-01T12:00:00.000Z", status: "failed" }];
+  deviceStorage.setItem("user/user-1/chat-outbox", JSON.stringify({ state: { entries }, version: 1 }));
+
+  await renderThread();
+
+  expect(listSentMessages()).toMatchObject([{ id: "message-9", photoUrl: "/1.webp" }]);
 });
 
 it("sends a failed message before a newer one", async () => {
