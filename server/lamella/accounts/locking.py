@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import select
@@ -5,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from lamella.accounts.models import User
 from lamella.core.errors import NotFoundError
+from lamella.core.index_hints import force_index
 
 
 def lock_user(session: Session, *, user_id: UUID) -> User:
@@ -22,3 +24,11 @@ def lock_user_by_email(session: Session, *, email: str) -> User:
     if user is None:
         raise NotFoundError("user_not_found", f"email={email} has no account")
     return user
+
+
+def share_lock_users(session: Session, *, user_ids: Collection[UUID]) -> set[UUID]:
+    """Keep `user_ids` from being deleted or changed until the commit. Return those that exist and are not hidden."""
+    # A shared read through the covering ix_user_location would lock only that index's entries, not the rows.
+    statement = force_index(select(User.id, User.hidden), User, "PRIMARY").where(User.id.in_(user_ids))
+    rows = session.execute(statement.with_for_update(read=True))
+    return {row.id for row in rows if not row.hidden}

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
+from lamella.accounts.locking import share_lock_users
 from lamella.accounts.models import User
 from lamella.blocks.service import has_block
 from lamella.chat import conversations
@@ -24,6 +25,8 @@ def send_message(transaction: Transaction, sender: User, values: MessageCreate) 
     """Store and deliver a message. A repeated `values.id` returns the stored message and delivers nothing."""
     runtime, session = transaction.runtime, transaction.session
     runtime.rate_limiter.check_rate(runtime.settings.rate_limits.message, action="message", subject=sender.id)
+    # Account deletion locks the user before the rows of their chats, so the same order avoids a deadlock.
+    visible_user_ids = share_lock_users(session, user_ids=[sender.id, values.recipient_id])
     conversation_id = conversations.derive_conversation_id(sender.id, values.recipient_id)
     conversation = conversations.lock_conversation(session, conversation_id=conversation_id)
 
@@ -32,7 +35,7 @@ def send_message(transaction: Transaction, sender: User, values: MessageCreate) 
             raise ConflictError("message_id_conflict", f"id={values.id} has another sender or recipient")
         return build_chat_messages(transaction, [stored_message])[0]
 
-    _check_can_send(session, sender=sender, recipient_id=values.recipient_id)
+    _check_can_send(session, sender=sender, recipient_id=values.recipient_id, visible_user_ids=visible_user_ids)
     message = _store_message(transaction, conversation=conversation, sender_id=sender.id, values=values)
     [chat_message] = build_chat_messages(transaction, [message])
     conversations.emit_to_members(transaction, message, "message:new", chat_message)
@@ -59,11 +62,10 @@ def move_read_marker(transaction: Transaction, reader: User, values: ReadMarkerU
     return marker
 
 
-def _check_can_send(session: Session, *, sender: User, recipient_id: UUID) -> None:
+def _check_can_send(session: Session, *, sender: User, recipient_id: UUID, visible_user_ids: set[UUID]) -> None:
     if sender.hidden:
         raise ForbiddenError("sender_hidden", f"sender_id={sender.id} has hidden=true")
-    is_recipient = (User.id == recipient_id, User.id != sender.id, ~User.hidden)
-    if session.scalar(select(User.id).where(*is_recipient)) is None:
+    if recipient_id == sender.id or recipient_id not in visible_user_ids:
         raise NotFoundError("recipient_not_found", f"recipient_id={recipient_id} is not another visible user")
     if has_block(session, blocker_id=sender.id, blocked_id=recipient_id):
         raise ForbiddenError("recipient_blocked", f"sender_id={sender.id} blocked recipient_id={recipient_id}")
