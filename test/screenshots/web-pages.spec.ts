@@ -38,6 +38,12 @@ async function savePreviewImage(page: Page, name: string): Promise<void> {
   await writeFile(`${OUTPUT_DIRECTORY}/${name}.preview.jpg`, await response.body());
 }
 
+test("web page: home", async ({ page, apiUrl }) => {
+  await page.goto(apiUrl);
+
+  await captureWebPage(page, "home");
+});
+
 for (const [name, slug] of Object.entries({ magazine: "fern-hollow-geckos", "no-cover": "velvet-tail-geckos" })) {
   test(`web page: ${name}`, async ({ page, apiUrl }) => {
     await page.goto(`${apiUrl}/b/${slug}`);
