@@ -23,6 +23,8 @@ class User(Base):
     is_email_verified: Mapped[bool] = mapped_column(default=False)
     password_hash: Mapped[str | None] = mapped_column(String(255))
     is_editor: Mapped[bool] = mapped_column(default=False)
+    # Set for a former editor, whose published stories must outlive the account like an editor's.
+    editor_revoked_at: Mapped[datetime | None]
     hidden: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
 
