@@ -17,8 +17,9 @@ from lamella.web.formatting import (
     format_price,
     join_with_dots,
 )
+from lamella.web.preview_fonts import TITLE_TYPEFACES
 from lamella.web.preview_images import PreviewContent
-from lamella.web.preview_text import select_drawable_text
+from lamella.web.preview_text import DrawableText, select_drawable_text
 
 MAX_SUMMARY_LENGTH = 180
 
@@ -45,9 +46,11 @@ def build_magazine_preview(magazine: Magazine) -> LinkPreview:
         description=story_lines[0] if story_lines else join_with_dots("Gecko breeder", magazine.city, availability),
         image_path=f"/previews/b/{magazine.slug}.jpg",
         image_content=PreviewContent(
-            overline=join_with_dots("Gecko breeder", select_drawable_text(magazine.city or "", fallback="")),
-            title=select_drawable_text(magazine.name, fallback="Meet our geckos"),
-            detail=join_with_dots(rating, availability) or f"On Lamella since {magazine.joined_year}",
+            overline=_select_overline(join_with_dots("Gecko breeder", magazine.city), fallback="Gecko breeder"),
+            title=select_drawable_text(magazine.name, fallback="Meet our geckos", typefaces=TITLE_TYPEFACES),
+            detail=select_drawable_text(
+                join_with_dots(rating, availability), fallback=f"On Lamella since {magazine.joined_year}"
+            ),
             has_star=rating is not None,
             cover_key=get_photo_key(magazine.cover) if magazine.cover else None,
         ),
@@ -65,11 +68,17 @@ def build_listing_preview(listing: ListingDetail, *, current_date: date) -> Link
         description=join_with_dots(facts, listing.breeder.name, listing.breeder.city),
         image_path=f"/previews/l/{listing.id}.jpg",
         image_content=PreviewContent(
-            overline=join_with_dots(select_drawable_text(species, fallback="Gecko"), listing.sex),
-            title=select_drawable_text(morph_title, fallback="Meet this gecko"),
-            detail=join_with_dots(
-                select_drawable_text(price, fallback=f"{listing.currency} {listing.price:,}"), status
+            overline=_select_overline(
+                join_with_dots(species, listing.sex), fallback=join_with_dots("Gecko", listing.sex)
+            ),
+            title=select_drawable_text(morph_title, fallback="Meet this gecko", typefaces=TITLE_TYPEFACES),
+            detail=select_drawable_text(
+                join_with_dots(price, status), fallback=join_with_dots(f"{listing.currency} {listing.price:,}", status)
             ),
             side_photo_key=get_photo_key(listing.photo) if listing.photo else None,
         ),
     )
+
+
+def _select_overline(text: str, *, fallback: str) -> DrawableText:
+    return select_drawable_text(text.upper(), fallback=fallback.upper())

@@ -9,7 +9,8 @@ from pathlib import Path
 from PIL import Image, ImageDraw, ImageOps
 
 from lamella.web.display_images import load_photo
-from lamella.web.preview_text import fit_title, load_text_font, load_title_font, wrap_text
+from lamella.web.preview_fonts import BRAND_TYPEFACE
+from lamella.web.preview_text import DrawableText, fit_title, wrap_text
 from lamella.web.static_routes import STATIC_DIRECTORY
 
 PREVIEW_WIDTH = 1200
@@ -27,11 +28,9 @@ TRAIL_STEPS = ((640, 470, -5), (900, 400, -50), (800, 150, -5), (1050, 70, -50),
 
 @dataclass(frozen=True)
 class PreviewContent:
-    """Every text must have passed `select_drawable_text`."""
-
-    overline: str
-    title: str
-    detail: str
+    overline: DrawableText
+    title: DrawableText
+    detail: DrawableText
     has_star: bool = False
     # Fills the image, under a scrim.
     cover_key: str | None = None
@@ -76,29 +75,32 @@ def _draw_wordmark(canvas: Image.Image) -> None:
     draw = ImageDraw.Draw(canvas)
     draw.rounded_rectangle((MARGIN - 20, 40, MARGIN + 212, 104), radius=32, fill=BRAND_COLOR)
     canvas.paste(TEXT_COLOR, (MARGIN, 52), _load_foot_mask(40))
-    draw.text((MARGIN + 50, 72), "Lamella", TEXT_COLOR, load_title_font(34), anchor="lm")
+    draw.text((MARGIN + 50, 72), "Lamella", TEXT_COLOR, BRAND_TYPEFACE.load_font(34), anchor="lm")
 
 
 def _draw_text_block(draw: ImageDraw.ImageDraw, content: PreviewContent) -> None:
     """Draw the detail, title and overline upward from the bottom margin."""
+    overline, title, detail = content.overline, content.title, content.detail
     max_width = PREVIEW_WIDTH - 2 * MARGIN - (SIDE_PHOTO_WIDTH if content.side_photo_key else 0)
     baseline: float = PREVIEW_HEIGHT - MARGIN
 
     if content.has_star:
         _draw_star(draw, center_x=MARGIN + 18, center_y=baseline - 12, radius=19)
     detail_x = MARGIN + (46 if content.has_star else 0)
-    draw.text((detail_x, baseline), content.detail, TEXT_COLOR, load_text_font(36), anchor="ls")
-    baseline -= 72
+    draw.text((detail_x, baseline), detail.text, TEXT_COLOR, detail.typeface.load_font(36), anchor="ls")
 
-    title_font, title_lines = fit_title(content.title, max_width=max_width)
+    title_font, title_lines = fit_title(title, max_width=max_width)
+    # Arabic and Thai can descend far enough to touch the detail.
+    _, _, _, title_descent = title_font.getbbox(title.text, anchor="ls")
+    baseline -= max(72, title_descent + 48)
     for line in reversed(title_lines):
         draw.text((MARGIN, baseline), line, TEXT_COLOR, title_font, anchor="ls")
-        baseline -= title_font.size * 1.08
+        baseline -= title_font.size * title.typeface.line_height
 
-    overline_font = load_text_font(26)
-    for line in reversed(wrap_text(content.overline.upper(), font=overline_font, max_width=max_width, max_lines=2)):
+    overline_font = overline.typeface.load_font(26)
+    for line in reversed(wrap_text(overline.text, font=overline_font, max_width=max_width, max_lines=2)):
         draw.text((MARGIN, baseline), line, TEXT_COLOR, overline_font, anchor="ls")
-        baseline -= overline_font.size * 1.3
+        baseline -= overline_font.size * overline.typeface.line_height
 
 
 def _draw_star(draw: ImageDraw.ImageDraw, *, center_x: float, center_y: float, radius: float) -> None:
