@@ -12,7 +12,6 @@ export const catalog: Catalog = {
       shortName: "Crested",
       scientificName: "Correlophus ciliatus",
       aliases: [],
-      typicalEggCount: 2,
       allelicGroups: [],
       incubationRanges: [],
       combos: [],

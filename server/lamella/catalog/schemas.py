@@ -67,7 +67,6 @@ class Species(CatalogModel):
     short_name: str
     scientific_name: str
     aliases: tuple[str, ...]
-    typical_egg_count: int
     # Each group lists the traits that are alleles of one locus.
     allelic_groups: tuple[tuple[str, ...], ...] = ()
     incubation_ranges: tuple[IncubationRange, ...] = ()

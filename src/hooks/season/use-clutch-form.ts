@@ -26,6 +26,7 @@ import type { TemperatureUnit } from "@/utils/units";
 
 import { useSelectedSeason } from "./use-selected-season";
 
+/** The usual clutch of every species in the catalogue. */
 const DEFAULT_EGG_COUNT = 2;
 const DEFAULT_INCUBATION_DAYS = 60;
 
