@@ -77,6 +77,15 @@ test("an upgrade at the tier limit returns to the same file", async ({ page, api
   await expect(page.getByRole("heading", { name: "31 animals imported" })).toBeVisible();
 });
 
+test("an import above the Plus limit preselects Pro", async ({ page, apiUrl }) => {
+  await openAppAs(page, await createBreeder(apiUrl), "/import");
+  await previewSheet(page, buildSheet(301));
+
+  await page.getByRole("button", { name: "See membership plans" }).click();
+
+  await expect(page.getByRole("button", { name: "Subscribe to Pro" })).toBeVisible();
+});
+
 test("an import whose response was lost ends in success", async ({ page, apiUrl }) => {
   const breeder = await createBreeder(apiUrl);
   await openAppAs(page, breeder, "/import");

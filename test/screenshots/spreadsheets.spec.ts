@@ -66,6 +66,15 @@ test("import problems", async ({ page, apiUrl }) => {
   await captureScreen(page, "spreadsheets/import-tier-limit");
 });
 
+test("import that needs Pro", async ({ page, apiUrl }) => {
+  await openAppAs(page, await createBreeder(apiUrl), "/import");
+  await previewSheet(page, buildSheet(412));
+  await page.getByRole("button", { name: "See membership plans" }).click();
+
+  await expect(page.getByText("You need room for 412 animals")).toBeVisible();
+  await captureScreen(page, "membership/import-needs-pro");
+});
+
 test("import with nothing new", async ({ page, apiUrl }) => {
   await openAppAs(page, await createBreeder(apiUrl), "/import");
   await previewSheet(page, buildSheet(2));

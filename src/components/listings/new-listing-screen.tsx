@@ -39,7 +39,7 @@ export function NewListingScreen({ animalId = "" }: { animalId?: string }) {
       </MessageScreen>
     );
   }
-  if (!isActionAllowed("listings", limits, usage)) {
+  if (!isActionAllowed({ reason: "listings" }, limits, usage)) {
     return (
       <MessageScreen>
         <TierLimitMessage reason="listings" />

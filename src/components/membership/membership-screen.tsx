@@ -6,14 +6,14 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/skeleton";
 import { TileGrid } from "@/components/ui/tile-grid";
 import { useMembershipOffer } from "@/hooks/membership/use-membership-offer";
 import { t } from "@/i18n";
-import type { MembershipReason } from "@/utils/membership/tier-limits";
+import type { MembershipNeed } from "@/utils/membership/tier-limits";
 
-export function MembershipScreen({ reason }: { reason?: MembershipReason }) {
+export function MembershipScreen({ need }: { need?: MembershipNeed }) {
   const { data: offer, error, refetch } = useMembershipOffer();
   return (
     <StackScreen title={t("membership.title")}>
       {offer ? (
-        <PlanChooser offer={offer} reason={reason} />
+        <PlanChooser offer={offer} need={need} />
       ) : (
         <ScrollContent>{error ? <QueryError error={error} onRetry={refetch} /> : <MembershipSkeleton />}</ScrollContent>
       )}

@@ -18,7 +18,7 @@ export function OverLimitBanner({ kind }: { kind: QuotaKind }) {
         limit,
         count: count - limit,
       })}
-      action={{ label: t("membership.upgrade"), onPress: () => openMembership(kind) }}
+      action={{ label: t("membership.upgrade"), onPress: () => openMembership(kind, 0) }}
     />
   );
 }

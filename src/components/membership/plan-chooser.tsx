@@ -13,20 +13,20 @@ import { useAccount } from "@/hooks/accounts/use-account";
 import { useCheckout } from "@/hooks/membership/use-checkout";
 import type { MembershipOffer } from "@/hooks/membership/use-membership-offer";
 import { t } from "@/i18n";
-import { describeMembershipReason, getPurchaseLabel } from "@/utils/membership/membership-text";
-import { isActionAllowed, recommendTier, type MembershipReason } from "@/utils/membership/tier-limits";
+import { describeMembershipNeed, getPurchaseLabel } from "@/utils/membership/membership-text";
+import { isActionAllowed, recommendTier, type MembershipNeed } from "@/utils/membership/tier-limits";
 
-export function PlanChooser({ offer, reason }: { offer: MembershipOffer; reason?: MembershipReason }) {
+export function PlanChooser({ offer, need }: { offer: MembershipOffer; need?: MembershipNeed }) {
   const account = useAccount();
-  const checkout = useCheckout(reason);
-  const [selectedTier, setSelectedTier] = useState(() => recommendTier(offer.tiers, account, reason));
+  const checkout = useCheckout(need);
+  const [selectedTier, setSelectedTier] = useState(() => recommendTier(offer.tiers, account, need));
   const isRestorable = account.tier === "free" && offer.storeTier !== "free";
 
   return (
     <>
       <ScrollContent>
-        {reason && !isActionAllowed(reason, account.limits, account.usage) && (
-          <Notice icon="lock-closed-outline" {...describeMembershipReason(reason, account)} />
+        {need && !isActionAllowed(need, account.limits, account.usage) && (
+          <Notice icon="lock-closed-outline" {...describeMembershipNeed(need, account)} />
         )}
         {isRestorable && (
           <Notice

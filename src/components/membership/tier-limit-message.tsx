@@ -6,12 +6,11 @@ import { IconCircle } from "@/components/ui/icon-circle";
 import { VStack } from "@/components/ui/stack";
 import { useAccount } from "@/hooks/accounts/use-account";
 import { t } from "@/i18n";
-import { describeMembershipReason } from "@/utils/membership/membership-text";
+import { describeMembershipNeed } from "@/utils/membership/membership-text";
 import { openMembership } from "@/utils/membership/open-membership";
-import { isQuotaKind, type MembershipReason } from "@/utils/membership/tier-limits";
+import { isQuotaKind, type MembershipNeed } from "@/utils/membership/tier-limits";
 
-interface TierLimitMessageProps {
-  reason: MembershipReason;
+interface TierLimitMessageProps extends MembershipNeed {
   /** Replaces the words for `reason`. */
   description?: { title: string; text: string };
   /** Replaces the navigation, for a sheet that must close first. */
@@ -19,9 +18,9 @@ interface TierLimitMessageProps {
 }
 
 /** A card with the limit that blocks an action, the current usage and the way to Membership. */
-export function TierLimitMessage({ reason, description, onOpenMembership }: TierLimitMessageProps) {
+export function TierLimitMessage({ reason, addedCount, description, onOpenMembership }: TierLimitMessageProps) {
   const account = useAccount();
-  const { title, text } = description ?? describeMembershipReason(reason, account);
+  const { title, text } = description ?? describeMembershipNeed({ reason, addedCount }, account);
   return (
     <Card>
       <VStack gap="lg">
@@ -35,7 +34,10 @@ export function TierLimitMessage({ reason, description, onOpenMembership }: Tier
           </AppText>
         </VStack>
         {isQuotaKind(reason) && <UsageMeter kind={reason} />}
-        <Button label={t("membership.seePlans")} onPress={onOpenMembership ?? (() => openMembership(reason))} />
+        <Button
+          label={t("membership.seePlans")}
+          onPress={onOpenMembership ?? (() => openMembership(reason, addedCount))}
+        />
       </VStack>
     </Card>
   );

@@ -72,7 +72,13 @@ export function ReviewStep({ header, preview, submission, onBack }: ReviewStepPr
 
 function ImportLimitMessage({ addedCount, remainingQuota }: { addedCount: number; remainingQuota: number }) {
   const text = t("spreadsheets.review.limitMessage", { addedCount, remainingQuota });
-  return <TierLimitMessage reason="animals" description={{ title: t("spreadsheets.review.limitTitle"), text }} />;
+  return (
+    <TierLimitMessage
+      reason="animals"
+      addedCount={addedCount}
+      description={{ title: t("spreadsheets.review.limitTitle"), text }}
+    />
+  );
 }
 
 function ImportSummary({ newCount, existingCount }: ImportCounts) {

@@ -11,7 +11,7 @@ import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
 import type { BillingResult, PaidTier } from "@/services/billing";
 import { showToast } from "@/state/toast";
-import { isActionAllowed, type MembershipReason } from "@/utils/membership/tier-limits";
+import { isActionAllowed, type MembershipNeed } from "@/utils/membership/tier-limits";
 import { navigateBack } from "@/utils/navigation";
 
 type CheckoutResult = Exclude<BillingResult, { receipt: string }> | { status: "succeeded"; account: Account };
@@ -34,8 +34,8 @@ function describeOutcome(result: CheckoutResult | undefined, error: Error | null
   return { tone: status === "failed" ? "destructive" : "neutral", text: t(`membership.outcomes.${status}`) };
 }
 
-/** A purchase or restore that allows the action of `reason` returns to the screen of that action. */
-export function useCheckout(reason?: MembershipReason): Checkout {
+/** A purchase or restore that covers `need` returns to the screen of the blocked action. */
+export function useCheckout(need?: MembershipNeed): Checkout {
   const api = useApi();
   const currentTier = useAccount().tier;
   const storeAccount = useStoreAccount();
@@ -56,7 +56,7 @@ export function useCheckout(reason?: MembershipReason): Checkout {
     const { tier, limits, usage } = result.account;
     playHaptic("success");
     showToast({ text: t("membership.welcome", { tier: t(`membership.tiers.${tier}`) }) });
-    if (reason && isActionAllowed(reason, limits, usage)) navigateBack();
+    if (need && isActionAllowed(need, limits, usage)) navigateBack();
   }
 
   function confirmDowngrade(tier: PaidTier): Promise<boolean> {

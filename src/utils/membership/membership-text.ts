@@ -2,13 +2,24 @@ import type { Account, Tier } from "@/api/schema";
 import { t } from "@/i18n";
 import { formatIsoDate } from "@/utils/calendar-date";
 import { formatDate } from "@/utils/date-text";
-import { getQuota, isQuotaKind, type MembershipReason } from "@/utils/membership/tier-limits";
+import { getQuota, getRequiredCount, isQuotaKind, type MembershipNeed } from "@/utils/membership/tier-limits";
 
-export function describeMembershipReason(reason: MembershipReason, account: Account): { title: string; text: string } {
-  const limit = isQuotaKind(reason) ? getQuota(account, reason).limit : null;
+export function describeMembershipNeed(
+  { reason, addedCount }: MembershipNeed,
+  account: Account,
+): { title: string; text: string } {
+  const tier = t(`membership.tiers.${account.tier}`);
+  const quota = isQuotaKind(reason) ? getQuota(account, reason) : undefined;
+  const limit = quota?.limit;
+  if (reason === "animals" && quota && addedCount !== undefined) {
+    return {
+      title: t("membership.animalNeed.title", { requiredCount: getRequiredCount(quota, addedCount) }),
+      text: t("membership.animalNeed.message", { tier, limit }),
+    };
+  }
   return {
     title: t(`membership.reasons.${reason}.title`),
-    text: t(`membership.reasons.${reason}.message`, { tier: t(`membership.tiers.${account.tier}`), limit }),
+    text: t(`membership.reasons.${reason}.message`, { tier, limit }),
   };
 }
 

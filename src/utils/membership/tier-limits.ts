@@ -12,8 +12,17 @@ export interface Quota {
   limit: number | null;
 }
 
-export function parseMembershipReason(text: string | undefined): MembershipReason | undefined {
-  return MEMBERSHIP_REASONS.find((reason) => reason === text);
+/** What a blocked action needs of a tier. */
+export interface MembershipNeed {
+  reason: MembershipReason;
+  /** For a quota, the number of records that the action adds. The default is 1. */
+  addedCount?: number;
+}
+
+export function parseMembershipNeed(params: { reason?: string; addedCount?: string }): MembershipNeed | undefined {
+  const reason = MEMBERSHIP_REASONS.find((candidate) => candidate === params.reason);
+  const addedCount = /^\d+$/.test(params.addedCount ?? "") ? Number(params.addedCount) : undefined;
+  return reason && { reason, addedCount };
 }
 
 export function isQuotaKind(reason: MembershipReason): reason is QuotaKind {
@@ -26,22 +35,26 @@ export function getQuota({ usage, limits }: Pick<Account, "usage" | "limits">, k
     : { count: usage.activeListingCount, limit: limits.maxActiveListings };
 }
 
-/** Returns whether `limits` include the feature of `reason`, or leave room for one more record. */
-export function isActionAllowed(reason: MembershipReason, limits: TierLimits, usage: TierUsage): boolean {
-  if (reason === "inbreeding") return limits.hasInbreedingCheck;
-  if (reason === "export") return limits.hasCsvExport;
-  const { count, limit } = getQuota({ usage, limits }, reason);
-  return limit === null || count < limit;
+export function getRequiredCount({ count }: Quota, addedCount = 1): number {
+  return count + addedCount;
 }
 
-/** Returns the cheapest upgrade that allows the action of `reason`. */
+/** Returns whether `limits` include the feature of `reason`, or leave room for `addedCount` more records. */
+export function isActionAllowed({ reason, addedCount }: MembershipNeed, limits: TierLimits, usage: TierUsage): boolean {
+  if (reason === "inbreeding") return limits.hasInbreedingCheck;
+  if (reason === "export") return limits.hasCsvExport;
+  const quota = getQuota({ usage, limits }, reason);
+  return quota.limit === null || getRequiredCount(quota, addedCount) <= quota.limit;
+}
+
+/** Returns the cheapest upgrade that covers `need`. */
 export function recommendTier(
   tiers: TierDescription[],
   account: Account,
-  reason?: MembershipReason,
+  need?: MembershipNeed,
 ): Exclude<Tier, "free"> {
   const isPlusSufficient = tiers.some(
-    ({ tier, limits }) => tier === "plus" && (!reason || isActionAllowed(reason, limits, account.usage)),
+    ({ tier, limits }) => tier === "plus" && (!need || isActionAllowed(need, limits, account.usage)),
   );
   return account.tier === "free" && isPlusSufficient ? "plus" : "pro";
 }

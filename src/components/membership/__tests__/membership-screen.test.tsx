@@ -34,12 +34,21 @@ it("shows the prices from Billing", async () => {
 });
 
 it("explains the limit that led to it", async () => {
-  await renderWithProviders(<MembershipScreen reason="listings" />, {
+  await renderWithProviders(<MembershipScreen need={{ reason: "listings" }} />, {
     account: buildAccount({ usage: { animalCount: 5, activeListingCount: 5 } }),
     routes: { "GET /membership": buildMembership() },
   });
 
   expect(await screen.findByText("Free includes 5 active listings. Upgrade to list more.")).toBeOnTheScreen();
+});
+
+it("names the animal count that an import needs", async () => {
+  await renderWithProviders(<MembershipScreen need={{ reason: "animals", addedCount: 400 }} />, {
+    account: buildAccount({ usage: { animalCount: 5, activeListingCount: 0 } }),
+    routes: { "GET /membership": buildMembership() },
+  });
+
+  expect(await screen.findByText("You need room for 405 animals")).toBeOnTheScreen();
 });
 
 it("shows the tier that the server grants for a purchase", async () => {

@@ -1,6 +1,6 @@
 import { buildAccount, buildMembership } from "@/test/factories/accounts";
 import { describeTierTerm } from "@/utils/membership/membership-text";
-import { recommendTier } from "@/utils/membership/tier-limits";
+import { parseMembershipNeed, recommendTier } from "@/utils/membership/tier-limits";
 
 it.each([
   ["free", 30, "animals", "plus"],
@@ -12,7 +12,21 @@ it.each([
 ] as const)("recommendTier on %s with %i animals and reason %s is %s", (tier, animalCount, reason, expectedTier) => {
   const account = buildAccount({ tier, usage: { animalCount, activeListingCount: 0 } });
 
-  expect(recommendTier(buildMembership().tiers, account, reason)).toBe(expectedTier);
+  expect(recommendTier(buildMembership().tiers, account, reason && { reason })).toBe(expectedTier);
+});
+
+it.each([
+  [10, 290, "plus"],
+  [10, 291, "pro"],
+  [300, 0, "plus"],
+])("recommendTier with %i animals and addedCount=%i is %s", (animalCount, addedCount, expectedTier) => {
+  const account = buildAccount({ usage: { animalCount, activeListingCount: 0 } });
+
+  expect(recommendTier(buildMembership().tiers, account, { reason: "animals", addedCount })).toBe(expectedTier);
+});
+
+it.each(["", "-5", "1.5", "many"])("parseMembershipNeed ignores addedCount=%j", (addedCount) => {
+  expect(parseMembershipNeed({ reason: "animals", addedCount })).toEqual({ reason: "animals" });
 });
 
 const EXPIRY = "2026-07-15T12:00:00";
