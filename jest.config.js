@@ -16,7 +16,7 @@ module.exports = {
     setupFiles: ["react-native-gesture-handler/jestSetup", "@shopify/flash-list/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setup.ts", "<rootDir>/test/socket-setup.ts"],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace("(?!(", "(?!(@shopify/flash-list|fast-check|pure-rand|"),
+      pattern.replace("(?!(", "(?!(@shopify/flash-list|fast-check|pure-rand|supercluster|kdbush|"),
     ),
   })),
 };

@@ -1,17 +1,17 @@
-import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
+import { buildMapMarkers, type AreaMapMarker } from "@/components/nearby/map-markers";
+import { CenterDot, MapPin } from "@/components/nearby/map-pins";
 import { AppText } from "@/components/ui/app-text";
 import { Touchable } from "@/components/ui/touchable";
 import { radiusScale, spacingScale } from "@/constants/layout";
 import { createStylesHook, useColorTokens } from "@/hooks/use-color-tokens";
-import { t } from "@/i18n";
-import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
+import type { AreaMapProps } from "@/services/platform-components";
 import { CIRCLE_FRACTION, KM_PER_DEGREE } from "@/utils/nearby/map-region";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Defs, Path, Pattern, Rect } from "react-native-svg";
 
 /** Draws the circle and the pins at their true positions, with north at the top and without map tiles. */
-export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {
+export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onPressPins, insets }: AreaMapProps) {
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const visibleHeight = Math.max(0, height - insets.top - insets.bottom);
@@ -20,13 +20,15 @@ export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onSelect
     cy: insets.top + visibleHeight / 2,
     r: (Math.min(width, visibleHeight) * CIRCLE_FRACTION) / 2,
   };
+  const pointsPerLatDegree = (circle.r / radiusKm) * KM_PER_DEGREE;
+  const pointsPerLngDegree = pointsPerLatDegree * Math.cos((center.lat * Math.PI) / 180);
+  const markers = circle.r > 0 ? buildMapMarkers(pins, selectedPinId, pointsPerLngDegree) : [];
 
-  function projectPin({ lat, lng }: AreaMapPin): { left: number; top: number } {
-    const pixelsPerDegree = (circle.r / radiusKm) * KM_PER_DEGREE;
+  function projectMarker({ lat, lng }: AreaMapMarker): { left: number; top: number } {
     const lngOffset = ((lng - center.lng + 540) % 360) - 180;
     return {
-      left: circle.cx + lngOffset * Math.cos((lat * Math.PI) / 180) * pixelsPerDegree,
-      top: circle.cy - (lat - center.lat) * pixelsPerDegree,
+      left: circle.cx + lngOffset * pointsPerLngDegree,
+      top: circle.cy - (lat - center.lat) * pointsPerLatDegree,
     };
   }
 
@@ -44,14 +46,14 @@ export function BrowserAreaMap({ center, radiusKm, pins, selectedPinId, onSelect
       <View style={[styles.centered, { left: circle.cx, top: circle.cy }]}>
         <CenterDot />
       </View>
-      {pins.map((pin) => (
+      {markers.map((marker) => (
         <Touchable
-          key={pin.id}
-          aria-label={t("nearby.pin", { name: pin.name })}
-          onPress={() => onSelectPin(pin.id)}
-          style={[styles.centered, projectPin(pin), pin.id === selectedPinId && styles.selectedPin]}
+          key={marker.key}
+          aria-label={marker.label}
+          onPress={() => onPressPins(marker.pins)}
+          style={[styles.centered, projectMarker(marker), marker.isSelected && styles.selectedPin]}
         >
-          <PhotoPin pin={pin} isSelected={pin.id === selectedPinId} />
+          <MapPin marker={marker} />
         </Touchable>
       ))}
     </View>

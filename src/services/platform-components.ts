@@ -37,7 +37,8 @@ export interface AreaMapProps {
   radiusKm: number;
   pins: AreaMapPin[];
   selectedPinId: string | null;
-  onSelectPin: (pinId: string) => void;
+  /** Receives several pins if the pressed marker stands for pins that would overlap. */
+  onPressPins: (pins: AreaMapPin[]) => void;
   /** The heights that other views cover. The circle and the map's attribution stay between them. */
   insets: { top: number; bottom: number };
 }

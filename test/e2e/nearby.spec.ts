@@ -41,3 +41,16 @@ test("an empty radius offers the next one", async ({ page, apiUrl }) => {
 
   await expect(getVisibleText(page, /^Shop at/)).toHaveText(["Shop at 40 km"]);
 });
+
+test("a count bubble leads to a breeder who shares a position", async ({ page, apiUrl }) => {
+  await createBreeder(apiUrl, { ...PORTLAND, shopName: "Next Door", lat: 45.59 });
+  await openAppAs(page, await createKeeper(apiUrl, PORTLAND), "/nearby");
+
+  await page.getByRole("button", { name: "Map pin: 2 breeders" }).click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Next Door/ })
+    .click();
+
+  await expect(page).toHaveURL(/\/b\/next-door$/);
+});

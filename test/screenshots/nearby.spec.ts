@@ -1,6 +1,6 @@
-import { captureScreen } from "./capture-screen";
+import { captureScreen, captureWithText } from "./capture-screen";
 import { expect, test } from "../e2e/support/fixtures";
-import { createKeeper, getDemoUser, openAppAs } from "../e2e/support/users";
+import { createBreeder, createKeeper, getDemoUser, openAppAs } from "../e2e/support/users";
 
 test("nearby breeders", async ({ page, apiUrl }) => {
   await openAppAs(page, await getDemoUser(apiUrl, "keeper"), "/nearby");
@@ -14,6 +14,27 @@ test("nearby breeders", async ({ page, apiUrl }) => {
   await page.getByRole("button", { name: "Expand the list" }).click();
   await expect(page.getByRole("button", { name: /^Velvet Tail Geckos/ })).toBeVisible();
   await captureScreen(page, "nearby/list-expanded");
+});
+
+test("nearby with overlapping pins", async ({ page, apiUrl }) => {
+  const denver = { city: "Denver", lat: 39.74, lng: -104.98 };
+  const towns = [
+    { lat: 39.78, lng: -104.9, shopNames: ["Aspen", "Bluestem", "Cinder", "Dusk", "Elm", "Flint", "Granite", "Heath"] },
+    { lat: 39.65, lng: -105.1, shopNames: ["Red Rocks", "Front Range Crested and Gargoyle", "Mile High"] },
+    { lat: 39.87, lng: -105.1, shopNames: ["Flatiron"] },
+  ];
+  for (const { shopNames, ...position } of towns) {
+    for (const name of shopNames) await createBreeder(apiUrl, { ...denver, ...position, shopName: `${name} Geckos` });
+  }
+  await openAppAs(page, await createKeeper(apiUrl, denver), "/nearby");
+  await captureWithText(page, "12 near Denver", "nearby/clusters");
+
+  await page.getByRole("button", { name: "Map pin: 3 breeders" }).click();
+  await captureWithText(page, "3 breeders here", "nearby/cluster-sheet");
+
+  await page.keyboard.press("Escape");
+  await page.getByRole("button", { name: "Map pin: 8 breeders" }).click();
+  await captureWithText(page, "8 breeders here", "nearby/cluster-sheet-long");
 });
 
 test("nearby in miles", async ({ page, apiUrl }) => {

@@ -1,5 +1,3 @@
-import { router } from "expo-router";
-
 import type { NearbyBreeder } from "@/api/schema";
 import { Thumbnail } from "@/components/media/photo-image";
 import { describeRating, RatingLine } from "@/components/reviews/rating-line";
@@ -13,7 +11,13 @@ import { usePreferencesStore } from "@/state/preferences-store";
 import { joinWithCommas } from "@/utils/join-text";
 import { formatDistance } from "@/utils/units";
 
-export function NearbyBreederRow({ breeder, isSelected }: { breeder: NearbyBreeder; isSelected: boolean }) {
+interface NearbyBreederRowProps {
+  breeder: NearbyBreeder;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function NearbyBreederRow({ breeder, isSelected = false, onPress }: NearbyBreederRowProps) {
   const styles = useStyles();
   const distanceUnit = usePreferencesStore((state) => state.distanceUnit);
   const distance = formatDistance(breeder.distanceKm, distanceUnit);
@@ -29,7 +33,7 @@ export function NearbyBreederRow({ breeder, isSelected }: { breeder: NearbyBreed
   return (
     <Card
       accessibilityLabel={accessibilityLabel}
-      onPress={() => router.push(`/b/${breeder.slug}`)}
+      onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <Thumbnail photo={breeder.avatar ?? breeder.cover} />

@@ -1,4 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
 import type { Ref } from "react";
 import { StyleSheet } from "react-native";
 
@@ -32,7 +33,11 @@ export function NearbyList({ ref, query, selectedId, ...searchProps }: NearbyLis
       query={query}
       renderItem={(breeder) => (
         <VStack gap="md">
-          <NearbyBreederRow breeder={breeder} isSelected={breeder.id === selectedId} />
+          <NearbyBreederRow
+            breeder={breeder}
+            isSelected={breeder.id === selectedId}
+            onPress={() => router.push(`/b/${breeder.slug}`)}
+          />
           {breeder === lastBreeder && (
             <AppText variant="caption" color="mutedForeground" align="center">
               {t("nearby.privacy")}

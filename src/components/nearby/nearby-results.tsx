@@ -3,13 +3,16 @@ import { useRef, useState } from "react";
 
 import type { NearbyBreeder } from "@/api/schema";
 import { DeviceAreaNotice } from "@/components/cities/device-area-notice";
+import { ClusterSheet } from "@/components/nearby/cluster-sheet";
 import { MapPanelScreen } from "@/components/nearby/map-panel-screen";
 import { NearbyControls } from "@/components/nearby/nearby-controls";
 import { NearbyList } from "@/components/nearby/nearby-list";
 import { IconButton } from "@/components/ui/icon-button";
 import type { DeviceArea } from "@/hooks/cities/use-device-area";
 import { useNearbyBreeders } from "@/hooks/nearby/use-nearby-search";
+import { useDisclosure } from "@/hooks/use-disclosure";
 import { t } from "@/i18n";
+import type { AreaMapPin } from "@/services/platform-components";
 import type { Area } from "@/utils/cities/area";
 import { formatNearbyTitle } from "@/utils/nearby/nearby-text";
 
@@ -24,6 +27,8 @@ interface NearbyResultsProps {
 export function NearbyResults({ area, deviceArea, onChangeCity }: NearbyResultsProps) {
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [clusteredBreeders, setClusteredBreeders] = useState<NearbyBreeder[]>([]);
+  const clusterSheet = useDisclosure();
   const listRef = useRef<FlashListRef<NearbyBreeder>>(null);
   const query = useNearbyBreeders(area, radiusKm);
   const breeders = query.data ?? [];
@@ -34,6 +39,14 @@ export function NearbyResults({ area, deviceArea, onChangeCity }: NearbyResultsP
     setSelectedId(breederId);
     const index = breeders.findIndex(({ id }) => id === breederId);
     void listRef.current?.scrollToIndex({ index, animated: true, viewPosition: 0.5 });
+  }
+
+  function showPins(pressedPins: AreaMapPin[]): void {
+    const [firstPin] = pressedPins;
+    if (firstPin && pressedPins.length === 1) return selectBreeder(firstPin.id);
+    const pinIds = new Set(pressedPins.map(({ id }) => id));
+    setClusteredBreeders(breeders.filter(({ id }) => pinIds.has(id)));
+    clusterSheet.onOpen();
   }
 
   return (
@@ -47,7 +60,7 @@ export function NearbyResults({ area, deviceArea, onChangeCity }: NearbyResultsP
           onPress={deviceArea.locateDevice}
         />
       }
-      map={{ center: area, radiusKm, pins, selectedPinId: selectedId, onSelectPin: selectBreeder }}
+      map={{ center: area, radiusKm, pins, selectedPinId: selectedId, onPressPins: showPins }}
       panelHeader={
         <>
           <NearbyControls {...searchProps} title={formatNearbyTitle(area.city, breeders.length, query.hasNextPage)} />
@@ -56,6 +69,7 @@ export function NearbyResults({ area, deviceArea, onChangeCity }: NearbyResultsP
       }
     >
       <NearbyList {...searchProps} ref={listRef} query={query} selectedId={selectedId} />
+      <ClusterSheet {...clusterSheet} breeders={clusteredBreeders} />
     </MapPanelScreen>
   );
 }

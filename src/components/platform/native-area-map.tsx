@@ -1,15 +1,15 @@
 import Constants from "expo-constants";
 import { useNavigation } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions } from "react-native";
 import MapView, { Circle, Marker, PROVIDER_GOOGLE, type MapMarker, type MapStyleElement } from "react-native-maps";
 
-import { CenterDot, PhotoPin } from "@/components/nearby/map-pins";
+import { buildMapMarkers, type AreaMapMarker } from "@/components/nearby/map-markers";
+import { CenterDot, MapPin } from "@/components/nearby/map-pins";
 import type { ColorTokens } from "@/constants/colors";
 import { useColorSchemeName, useColorTokens } from "@/hooks/use-color-tokens";
-import { t } from "@/i18n";
-import type { AreaMapPin, AreaMapProps } from "@/services/platform-components";
-import { calculateMapRegion } from "@/utils/nearby/map-region";
+import type { AreaMapProps } from "@/services/platform-components";
+import { calculateMapRegion, getLongitudeSpan } from "@/utils/nearby/map-region";
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const CIRCLE_FILL_ALPHA_HEX = "1F";
@@ -32,12 +32,15 @@ function buildMapStyle(colors: ColorTokens, waterColor: string): MapStyleElement
   ];
 }
 
-export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onSelectPin, insets }: AreaMapProps) {
+export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onPressPins, insets }: AreaMapProps) {
   const colors = useColorTokens();
   const colorSchemeName = useColorSchemeName();
   const navigation = useNavigation();
   const mapRef = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
+  const initialRegion = calculateMapRegion(center, radiusKm);
+  const [longitudeSpan, setLongitudeSpan] = useState(initialRegion.longitudeDelta);
+  const markers = buildMapMarkers(pins, selectedPinId, useWindowDimensions().width / longitudeSpan);
 
   // From iOS 26 a swipe anywhere on the screen goes back, which competes with panning the map.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
@@ -51,10 +54,11 @@ export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onSelectP
     <MapView
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
-      initialRegion={calculateMapRegion(center, radiusKm)}
+      initialRegion={initialRegion}
       customMapStyle={buildMapStyle(colors, waterColors[colorSchemeName])}
       mapPadding={{ ...insets, left: 0, right: 0 }}
       onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={(region) => setLongitudeSpan(getLongitudeSpan(region))}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
@@ -70,22 +74,19 @@ export function NativeAreaMap({ center, radiusKm, pins, selectedPinId, onSelectP
       <Marker coordinate={centerCoordinate} anchor={CENTER_ANCHOR} tappable={false}>
         <CenterDot />
       </Marker>
-      {pins.map((pin) => {
-        const isSelected = pin.id === selectedPinId;
-        // A marker is a bitmap of its view. The key renews it when the selection changes.
-        return <PinMarker key={`${pin.id}/${isSelected}`} pin={pin} isSelected={isSelected} onSelect={onSelectPin} />;
-      })}
+      {markers.map((marker) => (
+        // A marker is a bitmap of its view. The key renews it when the selection or the colors change.
+        <PinMarker
+          key={`${marker.key}/${marker.isSelected}/${colorSchemeName}`}
+          marker={marker}
+          onPress={() => onPressPins(marker.pins)}
+        />
+      ))}
     </MapView>
   );
 }
 
-interface PinMarkerProps {
-  pin: AreaMapPin;
-  isSelected: boolean;
-  onSelect: (pinId: string) => void;
-}
-
-function PinMarker({ pin, isSelected, onSelect }: PinMarkerProps) {
+function PinMarker({ marker, onPress }: { marker: AreaMapMarker; onPress: () => void }) {
   const markerRef = useRef<MapMarker>(null);
   const [isDrawn, setIsDrawn] = useState(false);
 
@@ -97,15 +98,15 @@ function PinMarker({ pin, isSelected, onSelect }: PinMarkerProps) {
   return (
     <Marker
       ref={markerRef}
-      accessibilityLabel={t("nearby.pin", { name: pin.name })}
-      coordinate={{ latitude: pin.lat, longitude: pin.lng }}
+      accessibilityLabel={marker.label}
+      coordinate={{ latitude: marker.lat, longitude: marker.lng }}
       anchor={CENTER_ANCHOR}
-      zIndex={isSelected ? 2 : 1}
+      zIndex={marker.isSelected ? 2 : 1}
       // Tracking redraws the bitmap on every frame.
       tracksViewChanges={!isDrawn}
-      onPress={() => onSelect(pin.id)}
+      onPress={onPress}
     >
-      <PhotoPin pin={pin} isSelected={isSelected} onDrawn={() => setIsDrawn(true)} />
+      <MapPin marker={marker} onDrawn={() => setIsDrawn(true)} />
     </Marker>
   );
 }

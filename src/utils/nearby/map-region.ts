@@ -15,3 +15,8 @@ export function calculateMapRegion({ lat, lng }: { lat: number; lng: number }, r
   const longitudeDelta = Math.min(360, latitudeDelta / Math.cos((lat * Math.PI) / 180));
   return { latitude: lat, longitude: lng, latitudeDelta, longitudeDelta };
 }
+
+/** Returns the width of `region` in degrees. Android reports a negative `longitudeDelta` across the antimeridian. */
+export function getLongitudeSpan({ longitudeDelta }: MapRegion): number {
+  return longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
+}

@@ -9,11 +9,12 @@ import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
 
 const BREEDER = { ...buildBreederSummary(), lat: 45.59, lng: -122.68, distanceKm: 7.784 };
+const NEIGHBOR = { ...BREEDER, id: "neighbor", name: "Moss Grove", slug: "moss-grove", lng: -122.67 };
 
-function renderNearby(AreaMap: Services["AreaMap"] = NativeAreaMap) {
+function renderNearby(AreaMap: Services["AreaMap"] = NativeAreaMap, items = [BREEDER]) {
   return renderWithProviders(<NearbyScreen />, {
     account: buildAccount({ city: "Portland, Oregon", lat: 45.52, lng: -122.68 }),
-    routes: { "GET /nearby-breeders": { items: [BREEDER], nextCursor: null } },
+    routes: { "GET /nearby-breeders": { items, nextCursor: null } },
     services: { AreaMap },
   });
 }
@@ -46,4 +47,20 @@ it("opens the magazine page from a row", async () => {
   await pressButton(/^Ember Scale/);
 
   expect(view.getPathname()).toBe("/b/ember-scale");
+});
+
+it("shows the breeders of overlapping pins in a sheet", async () => {
+  await renderNearby(NativeAreaMap, [BREEDER, NEIGHBOR]);
+
+  await fireEvent.press(await screen.findByLabelText("Map pin: 2 breeders"));
+
+  expect(screen.getByRole("heading", { name: "2 breeders here" })).toBeOnTheScreen();
+});
+
+it.each([0.05, -359.95])("separates pins after a zoom to longitudeDelta=%d", async (longitudeDelta) => {
+  await renderNearby(NativeAreaMap, [BREEDER, NEIGHBOR]);
+
+  await fireEvent(await screen.findByLabelText("Map pin: 2 breeders"), "regionChangeComplete", { longitudeDelta });
+
+  expect(screen.getByLabelText("Map pin: Moss Grove")).toBeOnTheScreen();
 });
