@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Page } from "@playwright/test";
 
 import { disconnectFromApi } from "./support/connection";
@@ -40,6 +42,19 @@ test("a create whose response is lost is stored once", async ({ page, apiUrl }) 
 
   expect((await retryResponse).status()).toBe(200);
   expect(await fetchRecords(breeder)).toMatchObject({ revision: 1, animals: [{ name: "Clover" }] });
+});
+
+test("records of a revision that a restore lost are replaced", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl);
+  const lostAnimal = { ...(await seedAnimal(breeder, { name: "Restored" })), id: randomUUID(), name: "Lost" };
+  const json = { ...(await fetchRecords(breeder)), syncToken: randomUUID(), animals: [lostAnimal] };
+  await page.route(`${apiUrl}/records*`, (route) => route.fulfill({ json }));
+  await openSyncedList(page, breeder);
+  await page.unrouteAll();
+
+  await page.reload();
+
+  await expect(getVisibleText(page, /^(Lost|Restored)$/)).toHaveText(["Restored"]);
 });
 
 test("marking a listed animal sold offline asks first", async ({ page, apiUrl }) => {
