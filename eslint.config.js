@@ -56,6 +56,10 @@ module.exports = defineConfig([
     files: ["index.ts", "src/**"],
     ignores: ["**/__tests__/**"],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import date-fns/<function>. Metro bundles all that the index exports." },
+      ],
       "import/no-restricted-paths": [
         "error",
         { zones: [...layerZones, { target: ["./index.ts", "./src"], from: ["./dev", "./test"] }] },

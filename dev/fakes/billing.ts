@@ -1,6 +1,6 @@
 import type { Billing, PaidTier } from "@/services/billing";
 import { vendorlessBilling } from "@/services/device/billing";
-import { addMonths } from "date-fns";
+import { addMonths } from "date-fns/addMonths";
 import { randomUUID } from "expo-crypto";
 
 /** The JSON that the server's FakeReceiptVerifier accepts. */

@@ -1,4 +1,4 @@
-import { startOfTomorrow } from "date-fns";
+import { startOfTomorrow } from "date-fns/startOfTomorrow";
 import { createContext, use, useEffect, useState } from "react";
 import { AppState } from "react-native";
 

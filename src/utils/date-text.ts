@@ -1,4 +1,5 @@
-import { differenceInHours, differenceInMinutes } from "date-fns";
+import { differenceInHours } from "date-fns/differenceInHours";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import { t } from "@/i18n";
 import { countDaysBetween, formatIsoDate, type IsoDate } from "@/utils/calendar-date";

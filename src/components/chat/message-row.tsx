@@ -1,4 +1,4 @@
-import { differenceInMinutes } from "date-fns";
+import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { StyleSheet, View } from "react-native";
 
 import { translateErrorCode } from "@/api/error-text";

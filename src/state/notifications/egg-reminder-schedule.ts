@@ -1,4 +1,4 @@
-import { subDays } from "date-fns";
+import { subDays } from "date-fns/subDays";
 
 import type { InboxEntry } from "@/api/schema";
 import type { Push } from "@/services/push";

@@ -1,4 +1,4 @@
-import { setHours } from "date-fns";
+import { setHours } from "date-fns/setHours";
 
 import type { EggReminderDetails } from "@/api/schema";
 import type { BreedingRecords } from "@/utils/breeding/record-types";
