@@ -49,7 +49,7 @@ export function PostThread({ post, onRefreshPost }: { post: LoungePost; onRefres
         items={comments}
         getKey={(comment) => comment.id}
         renderItem={(comment) => <CommentRow comment={comment} postId={post.id} onOpenMenu={menu.openItem} />}
-        onRefresh={() => Promise.all([onRefreshPost(), commentsQuery.refetch()])}
+        onRefresh={() => Promise.all([onRefreshPost(), commentsQuery.reloadFirstPage()])}
       />
       <CommentComposer postId={post.id} inputRef={inputRef} onSent={setSentCommentId} />
       {menu.item && <LoungeMenu item={menu.item} onPostDeleted={navigateBack} {...menu.sheetState} />}

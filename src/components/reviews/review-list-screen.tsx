@@ -43,7 +43,7 @@ function ReviewList({ magazine }: { magazine: Magazine }) {
       <PagedList
         layout="cards"
         query={reviewsQuery}
-        onRefresh={() => refreshMagazine(slug)}
+        onRefresh={() => Promise.all([refreshMagazine(slug), reviewsQuery.reloadFirstPage()])}
         header={header}
         renderItem={(review) => <ReviewCard review={review} onOpenMenu={menu.openItem} />}
         skeleton={<ReviewCardsSkeleton />}

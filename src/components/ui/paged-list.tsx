@@ -38,7 +38,7 @@ export function PagedList<Item extends { id: string }>({ query, skeleton, empty,
       empty={renderPlaceholder()}
       footer={<NextPageStatus query={query} />}
       onEndReached={loadNextPage}
-      onRefresh={query.refetch}
+      onRefresh={query.reloadFirstPage}
       {...listProps}
     />
   );

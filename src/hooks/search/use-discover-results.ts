@@ -41,5 +41,9 @@ export function useDiscoverResults({ filters, sort }: DiscoverSearch): DiscoverR
     if (listings) saveLastResults(userId, { filters, sort, listings, listingCount });
   }, [userId, filters, sort, listings, listingCount]);
 
-  return { listingsQuery, listingCount, refreshResults: () => Promise.all([listingsQuery.refetch(), refetchCount()]) };
+  return {
+    listingsQuery,
+    listingCount,
+    refreshResults: () => Promise.all([listingsQuery.reloadFirstPage(), refetchCount()]),
+  };
 }
