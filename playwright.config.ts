@@ -6,8 +6,14 @@ import type { ServerOptions } from "./test/e2e/support/fixtures";
 const EXPORT_PORT = 8091;
 /** A running preview, such as that of `npm run dev`. Without it the dev entry is exported and served. */
 const runningAppUrl = process.env.APP_URL;
-const chromiumPath = process.env.CHROMIUM_PATH ?? which.sync("chromium");
+// The headless shell runs a test in about half the time of the full browser.
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? which.sync("chromium-headless-shell", { nothrow: true }) ?? which.sync("chromium");
 const launchOptions = { executablePath: chromiumPath, args: ["--disable-gpu"] };
+// The production entry sends no CORS headers, which a phone does not need.
+const productionEntryOptions = {
+  launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-web-security"] },
+};
 
 export default defineConfig<object, ServerOptions>({
   timeout: 90_000,
@@ -30,14 +36,9 @@ export default defineConfig<object, ServerOptions>({
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
-    {
-      name: "faults",
-      testDir: "test/faults",
-      // The production entry sends no CORS headers, which a phone does not need.
-      use: { launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-web-security"] } },
-    },
+    { name: "faults", testDir: "test/faults", use: productionEntryOptions },
     { name: "screenshots", testDir: "test/screenshots", timeout: 240_000, use: { hasDemoData: true } },
-    { name: "benchmark", testDir: "test/benchmarks", timeout: 900_000, workers: 1 },
+    { name: "benchmark", testDir: "test/benchmarks", timeout: 900_000, workers: 1, use: productionEntryOptions },
   ],
   webServer: runningAppUrl
     ? undefined

@@ -9,9 +9,9 @@ interface ApiServer {
   stopServer: () => Promise<void>;
 }
 
-/** Starts the real server on a scratch database, which it drops when it stops. */
-export async function startApiServer(hasDemoData: boolean): Promise<ApiServer> {
-  const commandArguments = ["run", "python", "-m", "dev.e2e_server", hasDemoData ? "--demo" : "--no-demo"];
+/** Runs the Python module `moduleName`, which serves the API from a scratch database and drops that when it stops. */
+export async function startApiServer(moduleName: string, ...moduleArguments: string[]): Promise<ApiServer> {
+  const commandArguments = ["run", "python", "-m", moduleName, ...moduleArguments];
   const server = spawn("poetry", commandArguments, { cwd: "server", stdio: ["ignore", "pipe", "inherit"] });
   const exit = once(server, "exit");
 
@@ -19,7 +19,7 @@ export async function startApiServer(hasDemoData: boolean): Promise<ApiServer> {
     createInterface(server.stdout).on("line", (line) => {
       if (line.startsWith(URL_LINE_PREFIX)) resolve(line.slice(URL_LINE_PREFIX.length));
     });
-    exit.then(([exitCode]) => reject(new Error(`dev.e2e_server ended with exitCode=${exitCode}`)), reject);
+    exit.then(([exitCode]) => reject(new Error(`${moduleName} ended with exitCode=${exitCode}`)), reject);
   });
 
   async function stopServer(): Promise<void> {

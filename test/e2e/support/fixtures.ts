@@ -29,7 +29,7 @@ export const test = baseTest.extend<TestFixtures, ServerOptions & { apiUrl: stri
   hasDemoData: [false, { scope: "worker", option: true }],
   apiUrl: [
     async ({ hasDemoData }, provide) => {
-      const { url, stopServer } = await startApiServer(hasDemoData);
+      const { url, stopServer } = await startApiServer("dev.e2e_server", hasDemoData ? "--demo" : "--no-demo");
       await provide(url);
       await stopServer();
     },
