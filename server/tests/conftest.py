@@ -4,6 +4,8 @@ from datetime import UTC, datetime
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
+from pwdlib import PasswordHash
+from pwdlib.hashers.argon2 import Argon2Hasher
 from typer.testing import CliRunner
 
 from dev.application import create_dev_settings
@@ -11,6 +13,7 @@ from dev.databases import delete_user_data, open_scratch_database
 from dev.fake_receipt_verifier import FakeReceiptVerifier
 from dev.fakes import FakeClock, RecordingPushSender, TerminalMailer
 from lamella import production
+from lamella.accounts import password_service
 from lamella.application import create_app
 from lamella.cli import cli
 from lamella.core.migrations import upgrade_database
@@ -27,6 +30,13 @@ hypothesis.settings.register_profile(
     "seeded", derandomize=True, deadline=None, database=None, suppress_health_check=list(hypothesis.HealthCheck)
 )
 hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def minimal_hash_cost(monkeypatch):
+    """Most tests sign up users, and the production parameters are slow on purpose."""
+    hasher = PasswordHash([Argon2Hasher(time_cost=1, memory_cost=8, parallelism=1)])
+    monkeypatch.setattr(password_service, "password_hasher", hasher)
 
 
 @pytest.fixture(scope="session")
