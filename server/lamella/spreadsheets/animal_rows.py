@@ -144,9 +144,13 @@ def _read_morphs(row: AnimalRow) -> None:
     het_texts = [
         text if HET_PATTERN.fullmatch(text) else f"het {text}" for text in _split_morphs(row, ImportField.HETS)
     ]
-    morphs = [parse_morph(text, species=row.species) for text in (*_split_morphs(row, ImportField.MORPHS), *het_texts)]
+    texts = dict.fromkeys([*_split_morphs(row, ImportField.MORPHS), *het_texts])
+    if len(texts) > MAX_MORPH_COUNT:
+        row.reader.add_problem(ImportProblemCode.TOO_LONG, ImportField.MORPHS)
+        return
+    morphs = [parse_morph(text, species=row.species) for text in texts]
     row.morphs = list(dict.fromkeys(morph.text for morph in morphs if morph.text))
-    if len(row.morphs) > MAX_MORPH_COUNT or any(len(text) > MAX_NAME_LENGTH for text in row.morphs):
+    if any(len(text) > MAX_NAME_LENGTH for text in row.morphs):
         row.reader.add_problem(ImportProblemCode.TOO_LONG, ImportField.MORPHS)
     for morph in morphs:
         if not morph.is_in_catalog:
@@ -157,7 +161,7 @@ def _split_morphs(row: AnimalRow, source_field: ImportField) -> list[str]:
     cells = row.reader.list_cells(source_field)
     if row.is_from_export:
         return [morph for _, text in cells for morph in morph_lists.split_exported_morphs(text)]
-    if sum(len(text) for _, text in cells) > MAX_MORPH_COUNT * MAX_NAME_LENGTH:
+    if morph_lists.is_too_long(" ".join(text for _, text in cells)):
         row.reader.add_problem(ImportProblemCode.TOO_LONG, source_field)
         return []
     morphs = []

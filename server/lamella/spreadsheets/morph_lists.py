@@ -4,7 +4,9 @@ import re
 from collections.abc import Iterator
 from itertools import groupby
 
+from lamella.breeding.schemas import MAX_MORPH_COUNT
 from lamella.catalog.morphs import HET_PATTERN, MATCHING_NAMES_BY_SPECIES
+from lamella.core.schemas import MAX_NAME_LENGTH
 from lamella.core.text import fold_search_text
 
 MAX_TRAIT_WORD_COUNT = 4
@@ -16,6 +18,12 @@ HET_PREFIX_PATTERN = re.compile(
 )
 # These change the meaning of the next trait: `pos axanthic` is not Axanthic.
 QUALIFIERS = {"pos", "poss", "possible", "ph", "no", "non", "not", "partial", "reverse", "super", "low", "high"}
+
+
+def is_too_long(text: str) -> bool:
+    """Return whether `text` exceeds MAX_MORPH_COUNT morphs, without the cost of looking its words up."""
+    word_count = len(WORD_PATTERN.findall(SEPARATOR_PATTERN.sub(" ", text)))
+    return len(text) > MAX_MORPH_COUNT * MAX_NAME_LENGTH or word_count > MAX_MORPH_COUNT * MAX_TRAIT_WORD_COUNT
 
 
 def join_exported_morphs(morphs: list[str]) -> str:

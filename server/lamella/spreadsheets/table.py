@@ -50,10 +50,12 @@ def read_table(content: bytes, diagnostics: Diagnostics) -> Table:
     row_iterator = _iterate_rows(
         text, delimiter=_select_delimiter(text[:DELIMITER_SAMPLE_LENGTH]), diagnostics=diagnostics
     )
-    rows = list(islice(row_iterator, HEADER_SEARCH_ROW_COUNT + MAX_ROW_COUNT + 1))
+    rows = list(islice(row_iterator, HEADER_SEARCH_ROW_COUNT))
     if not rows:
         raise InvalidInputError("empty_spreadsheet", "file has no readable row")
-    header = _find_header(rows[:HEADER_SEARCH_ROW_COUNT])
+    header = _find_header(rows)
+    _check_column_count(_count_used_columns(header))
+    rows += islice(row_iterator, MAX_ROW_COUNT + 1)
     if sum(row.number > header.number for row in rows) > MAX_ROW_COUNT:
         raise InvalidInputError("too_many_rows", f"file exceeds max_row_count={MAX_ROW_COUNT}")
 
@@ -61,11 +63,15 @@ def read_table(content: bytes, diagnostics: Diagnostics) -> Table:
     if not data_rows and not diagnostics.list_problems():
         raise InvalidInputError("empty_spreadsheet", f"file has no data below row_number={header.number}")
     headers = header.cells[: max(_count_used_columns(row) for row in (header, *data_rows))]
-    if len(headers) > MAX_COLUMN_COUNT:
-        raise InvalidInputError("too_many_columns", f"column_count={len(headers)} exceeds {MAX_COLUMN_COUNT}")
+    _check_column_count(len(headers))
     if count_known_fields(headers) == 0:
         diagnostics.add_warning(ImportWarningCode.UNKNOWN_HEADER, row_number=header.number, value=" ".join(headers))
     return Table(headers=headers, rows=data_rows)
+
+
+def _check_column_count(column_count: int) -> None:
+    if column_count > MAX_COLUMN_COUNT:
+        raise InvalidInputError("too_many_columns", f"column_count={column_count} exceeds {MAX_COLUMN_COUNT}")
 
 
 def _decode_content(content: bytes) -> str:
@@ -86,6 +92,8 @@ def _iterate_rows(text: str, *, delimiter: str, diagnostics: Diagnostics) -> Ite
     row_number = 0
     try:
         for row_number, raw_cells in enumerate(reader, start=1):
+            if not any(raw_cells):
+                continue
             cells = [cell and clean_cell(cell) for cell in raw_cells]
             if any(cells):
                 yield TableRow(number=row_number, cells=cells)

@@ -95,6 +95,12 @@ def test_preview_warns_of_an_id_used_as_a_name(breeder):
     assert list_warnings(breeder, "ID,Name\nCG-7,") == [("id_as_name", ["CG-7"])]
 
 
+def test_thirty_morphs_are_imported(breeder):
+    morphs = [f"66% het Line {index}" for index in range(30)]
+
+    assert import_sheet(breeder, f'Name,Morph\nPip,"{", ".join(morphs)}"')["Pip"]["morphs"] == morphs
+
+
 def test_id_stays_in_the_notes(breeder):
     assert import_sheet(breeder, "ID,Name\nCG-7,Pip")["Pip"]["notes"] == "ID: CG-7"
 
@@ -108,7 +114,8 @@ def test_id_stays_in_the_notes(breeder):
         pytest.param("Sire", "x" * 81, "too_long", id="long sire"),
         pytest.param("ID", "x" * 81, "too_long", id="long ID"),
         pytest.param("Morph", "x" * 81, "too_long", id="long morph"),
-        pytest.param("Morph", "red " * 1_000, "too_long", id="long morph list"),
+        pytest.param("Morph", "red " * 121, "too_long", id="121 words of morphs"),
+        pytest.param("Morph", ";".join(f"Line {index}" for index in range(31)), "too_long", id="31 morphs"),
         pytest.param("Notes", "x" * 5_001, "too_long", id="long notes"),
     ],
 )
