@@ -67,5 +67,7 @@ module.exports = defineConfig([
     },
   },
   { files: ["dev/index.ts", "test/setup.ts"], rules: { "@typescript-eslint/no-require-imports": "off" } },
+  // Playwright reads a fixture's dependencies from its first parameter, also if it has none.
+  { files: ["test/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
 ]);
