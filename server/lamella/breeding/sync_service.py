@@ -14,19 +14,24 @@ from lamella.breeding.models import Animal, Clutch, Egg, Pairing
 from lamella.breeding.schemas import ClutchRecord, EggRecord, PairingRecord, RecordChanges
 from lamella.core.runtime import Transaction
 
+# Matches no checkpoint. The 1.0.0 app sends no token but stores the one that it receives, and sends it after an update.
+# A valid one would vouch for its older records, which lack `activeListing` and can predate a restore.
+UNVERIFIED_SYNC_TOKEN = UUID(int=0)
+
 
 def list_record_changes(
     transaction: Transaction, *, owner: User, since_revision: int, sync_token: UUID | None
 ) -> RecordChanges:
     """Return the changes after `since_revision`, or a snapshot if `sync_token` is not the token of that revision."""
-    expected_token = find_sync_token(transaction, owner_id=owner.id, revision=since_revision)
-    is_snapshot = since_revision == 0 if sync_token is None else sync_token != expected_token
-    if is_snapshot:
+    if sync_token is None:
+        changes = _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
+        return changes if changes.is_snapshot else changes.model_copy(update={"sync_token": UNVERIFIED_SYNC_TOKEN})
+    if sync_token != find_sync_token(transaction, owner_id=owner.id, revision=since_revision):
         return _load_changes(transaction, owner_id=owner.id, since_revision=0)
-    if expected_token is not None and since_revision == owner.record_revision:
+    if since_revision == owner.record_revision:
         return RecordChanges(
             revision=since_revision,
-            sync_token=expected_token,
+            sync_token=sync_token,
             is_snapshot=False,
             animals=[],
             pairings=[],

@@ -59,6 +59,16 @@ def test_revision_kept_in_restore_gets_only_changes(breeder, runtime):
     assert (list_animal_names(changes), changes["isSnapshot"]) == (["Birch"], False)
 
 
+def test_token_of_unverified_changes_gets_snapshot(breeder):
+    create_animal(breeder, name="Ash")
+    create_animal(breeder, name="Birch")
+    unverified_changes = get_records(breeder, since_revision=1)
+
+    changes = get_next_changes(breeder, unverified_changes)
+
+    assert (list_animal_names(changes), changes["isSnapshot"]) == (["Ash", "Birch"], True)
+
+
 def test_changed_public_url_gets_photos_on_new_host(breeder, runtime):
     create_animal(breeder, photoUrls=[upload_photo(breeder)["url"]])
     first_changes = get_records(breeder)
