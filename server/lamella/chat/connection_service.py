@@ -27,6 +27,9 @@ def unregister_socket(session: Session, *, socket_id: str) -> None:
 
 def close_revoked_sockets(transaction: Transaction, *, user_id: UUID) -> None:
     """Close the sockets of `user_id` whose AuthSession was deleted, alone or together with the user."""
+    # An operator command cannot reach a socket, so it leaves the rows for `close_expired_sockets`.
+    if transaction.runtime.realtime.event_loop is None:
+        return
     _close_unauthenticated_sockets(
         transaction, or_(SocketConnection.user_id == user_id, SocketConnection.user_id.is_(None))
     )

@@ -1,5 +1,6 @@
 import pytest
 
+from lamella.chat.connection_service import close_expired_sockets
 from tests.support.credentials import sign_in_with_password
 from tests.support.editor_tool import EditorBrowser
 from tests.support.photos import run_photo_cleanup
@@ -28,6 +29,15 @@ def test_revoke_editor_ends_the_session_of_the_app(editor, revoke_editor):
     revoke_editor()
 
     assert get_error(editor.get("/me")) == (401, "invalid_token")
+
+
+def test_job_closes_socket_of_former_editor(runtime, editor, open_socket, revoke_editor):
+    socket = open_socket(editor.token)
+    revoke_editor()
+
+    close_expired_sockets(runtime)
+
+    assert socket.wait_for_event("disconnect") == "server disconnect"
 
 
 def test_later_grant_revives_no_session(editor, editor_tool, revoke_editor, run_command):
