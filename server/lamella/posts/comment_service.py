@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import delete, insert, select, update
 from sqlalchemy.orm import Session, load_only
 
+from lamella.accounts.locking import share_lock_users
 from lamella.accounts.models import User
 from lamella.accounts.user_summary import USER_SUMMARY_COLUMNS, build_user_summary
 from lamella.core.errors import ConflictError, NotFoundError
@@ -45,9 +46,13 @@ def create_comment(transaction: Transaction, *, post_id: UUID, author: User, val
     session = transaction.session
     check_posting_allowed(transaction, author=author, action="comment")
     post_author_id = require_visible_post(session, post_id=post_id, viewer_id=author.id)
+    # Account deletion locks the user before their posts, so the same order avoids a deadlock.
+    share_lock_users(session, user_ids=[author.id, post_author_id])
     key = {"id": values.id, "post_id": post_id, "author_id": author.id}
     statement = insert(Comment).prefix_with("IGNORE").values(**key, body=values.body, created_at=transaction.now)
     is_new = session.connection().execute(statement).rowcount == 1
+    # The foreign key has locked the post, which can have been hidden or deleted since the first check.
+    require_visible_post(session, post_id=post_id, viewer_id=author.id)
     comment = session.scalar(select(Comment).filter_by(**key))
     if comment is None:
         raise ConflictError("id_taken", f"id={values.id} belongs to another comment")

@@ -30,6 +30,8 @@ def delete_account(transaction: Transaction, *, user: User) -> None:
     lock_user(session, user_id=user.id)
 
     photo_keys = session.scalars(select(Upload.key).where(Upload.owner_id == user.id)).all()
+    # The photo cleanup locks uploads before notifications, and the cascade has the opposite order.
+    session.execute(delete(Upload).where(Upload.key.in_(photo_keys)))
     if user.is_editor or user.editor_revoked_at is not None:
         detach_editor(session, editor_id=user.id, photo_keys=photo_keys)
     for post_id in session.scalars(select(Post.id).where(Post.author_id == user.id)).all():
