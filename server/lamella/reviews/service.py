@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from lamella.accounts.locking import share_lock_users
 from lamella.accounts.models import User
 from lamella.core.errors import ForbiddenError
 from lamella.core.runtime import Transaction
@@ -24,11 +25,13 @@ def save_review(transaction: Transaction, *, breeder: User, author: User, values
     session, runtime = transaction.session, transaction.runtime
     runtime.rate_limiter.check_rate(runtime.settings.rate_limits.post, action="review", subject=author.id)
 
+    # Hiding the author either precedes this lock, or waits for the commit and then finds the review.
+    is_author_hidden = author.id not in share_lock_users(session, user_ids=[author.id])
     tally = lock_rating_tally(session, breeder_id=breeder.id)
     review = find_review(session, breeder_id=breeder.id, author_id=author.id)
     if review is None:
         review = Review(
-            breeder_id=breeder.id, author_id=author.id, is_author_hidden=author.hidden, created_at=transaction.now
+            breeder_id=breeder.id, author_id=author.id, is_author_hidden=is_author_hidden, created_at=transaction.now
         )
         session.add(review)
     elif (review.stars, review.text) == (values.stars, values.text):

@@ -1,9 +1,11 @@
+from functools import partial
 from uuid import UUID
 
 import pytest
 
 from lamella.reviews.service import set_review_hidden
 from tests.support.breeders import get_magazine, set_user_hidden
+from tests.support.races import interleave_call
 from tests.support.responses import collect_pages
 from tests.support.reviews import list_reviews, write_review
 
@@ -59,6 +61,15 @@ def test_author_is_told_that_the_review_is_hidden(runtime, keeper, breeder, revi
 
 def test_review_of_a_hidden_author_is_neither_listed_nor_rated(client, runtime, keeper, breeder, review):
     set_user_hidden(runtime, keeper, hidden=True)
+
+    assert count_reviews(client, breeder) == {"listed": 0, "rated": 0}
+
+
+def test_review_written_while_its_author_is_being_hidden_is_neither_listed_nor_rated(client, runtime, keeper, breeder):
+    hide_author = partial(set_user_hidden, runtime, keeper, hidden=True)
+
+    with interleave_call(runtime, hide_author, before="lamella.reviews.service.lock_rating_tally"):
+        write_review(keeper, breeder)
 
     assert count_reviews(client, breeder) == {"listed": 0, "rated": 0}
 
