@@ -51,7 +51,11 @@ def ensure_display_image(media_directory: Path, *, key: str) -> Path:
         temporary_path.unlink(missing_ok=True)
         return photo_path
     # Atomic, so that a concurrent request never reads a partial file.
-    return temporary_path.replace(path)
+    temporary_path.replace(path)
+    if not photo_path.exists():
+        path.unlink(missing_ok=True)
+        raise NotFoundError("photo_not_found", f"key={key} was deleted during the encoding")
+    return path
 
 
 def _encode_within_limit(image: Image.Image) -> bytes:

@@ -9,6 +9,7 @@ from PIL import Image
 from tests.support.breeders import update_shop
 from tests.support.listings import create_listing
 from tests.support.photos import encode_image, upload_photo
+from tests.support.races import interleave_call
 from tests.support.web_pages import get_page
 
 
@@ -79,6 +80,17 @@ def test_copy_of_the_cover_is_deleted_with_the_account(client, breeder):
     breeder.delete("/me")
 
     assert client.get(cover_url).status_code == 404
+
+
+def test_copy_encoded_during_account_deletion_is_deleted(runtime, client, breeder):
+    key = Path(upload_photo(breeder)["url"]).stem
+
+    with interleave_call(
+        runtime, lambda: breeder.delete("/me"), before="lamella.web.display_images._encode_within_limit"
+    ):
+        client.get(f"/images/{key}.webp")
+
+    assert list(runtime.settings.media_directory.rglob(f"{key}*")) == []
 
 
 def test_cover_is_served_unreduced_if_the_media_volume_is_full(client, breeder, monkeypatch):
