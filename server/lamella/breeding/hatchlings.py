@@ -6,7 +6,7 @@ from sqlalchemy import exists, func, or_, select, tuple_
 
 from lamella.breeding.edits import RecordEdit
 from lamella.breeding.limits import check_animal_limit
-from lamella.breeding.lineage import check_changed_parents
+from lamella.breeding.lineage import check_changed_parents, clear_replaced_parents
 from lamella.breeding.lookup import find_record, get_record
 from lamella.breeding.models import Animal, AnimalStatus, Clutch, Egg, Pairing, Sex
 from lamella.listings.models import Listing
@@ -33,7 +33,7 @@ def add_hatchling(edit: RecordEdit, *, egg: Egg, clutch: Clutch, hatched_on: dat
     else:
         check_changed_parents(edit, animal=hatchling, changes=fields)
         restored = {"is_deleted": False, "status": AnimalStatus.ACTIVE, "name": name or hatchling.name or default_name}
-        edit.apply_changes(hatchling, fields | restored)
+        edit.apply_changes(hatchling, clear_replaced_parents(fields) | restored)
 
 
 def find_removable_hatchling(edit: RecordEdit, *, egg: Egg) -> Animal | None:

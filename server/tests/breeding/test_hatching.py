@@ -125,6 +125,16 @@ def test_hatching_again_restores_edited_hatchling(breeder, egg_id):
     assert get_record(breeder, "animals", egg_id) == hatchling
 
 
+def test_hatching_again_replaces_external_parent(breeder, egg_id):
+    patch_egg(breeder, egg_id, status="hatched")
+    patch_animal(breeder, egg_id, externalSire="Zeus")
+    patch_egg(breeder, egg_id, status="incubating")
+
+    patch_egg(breeder, egg_id, status="hatched")
+
+    assert get_record(breeder, "animals", egg_id)["externalSire"] is None
+
+
 def test_undo_applies_current_schedule_of_clutch(breeder, clutch, egg_id):
     patch_egg(breeder, egg_id, status="infertile")
     patch_clutch(breeder, clutch["id"], incubationDays=90)
