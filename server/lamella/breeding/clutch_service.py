@@ -3,11 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from lamella.breeding.animal_service import delete_animal
 from lamella.breeding.dates import check_hatch_after_lay, check_not_future
 from lamella.breeding.edits import RecordEdit
 from lamella.breeding.limits import check_records_writable
 from lamella.breeding.lookup import check_ids_unused, find_record, get_live_record, get_record, require_live_record
-from lamella.breeding.models import Clutch, Egg, EggStatus, Pairing
+from lamella.breeding.models import Animal, Clutch, Egg, EggStatus, Pairing
 from lamella.breeding.schemas import ClutchCreate, ClutchUpdate
 from lamella.core.database import generate_id
 from lamella.core.errors import ConflictError
@@ -53,9 +54,8 @@ def patch_clutch(edit: RecordEdit, *, clutch_id: UUID, values: ClutchUpdate) -> 
 
 def delete_clutch(edit: RecordEdit, *, clutch_id: UUID) -> None:
     """Delete the clutch and its eggs. Their hatchlings stay."""
-    clutch = get_record(edit, Clutch, clutch_id)
-    for record in (clutch, *_list_eggs(edit, clutch_id=clutch.id)):
-        edit.apply_changes(record, {"is_deleted": True})
+    edit.apply_changes(get_record(edit, Clutch, clutch_id), {"is_deleted": True})
+    _delete_eggs(edit, eggs=_list_eggs(edit, clutch_id=clutch_id))
 
 
 def _list_eggs(edit: RecordEdit, *, clutch_id: UUID) -> list[Egg]:
@@ -88,5 +88,13 @@ def _delete_surplus_eggs(edit: RecordEdit, *, clutch: Clutch, eggs: list[Egg]) -
     if clutch.egg_count < hatched_count:
         message = f"egg_count={clutch.egg_count} is below hatched_count={hatched_count}"
         raise ConflictError("egg_count_below_hatched", message, fields={"eggCount": "egg_count_below_hatched"})
-    for egg in unhatched_eggs[clutch.egg_count - hatched_count :]:
+    _delete_eggs(edit, eggs=unhatched_eggs[clutch.egg_count - hatched_count :])
+
+
+def _delete_eggs(edit: RecordEdit, *, eggs: list[Egg]) -> None:
+    for egg in eggs:
         edit.apply_changes(egg, {"is_deleted": True})
+    # A hatchling that an undo removed has kept its name, notes and photos for a second hatch of its egg.
+    statement = select(Animal.id).where(Animal.id.in_([egg.id for egg in eggs]), Animal.is_deleted)
+    for animal_id in edit.session.scalars(statement).all():
+        delete_animal(edit, animal_id=animal_id)

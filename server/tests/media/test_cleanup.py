@@ -14,7 +14,7 @@ from tests.support.concurrency import map_concurrently
 from tests.support.listings import create_listing
 from tests.support.photos import run_photo_cleanup, upload_photo
 from tests.support.posts import create_post, list_field
-from tests.support.records import create_animal, patch_animal
+from tests.support.records import create_animal, create_clutch, patch_animal, patch_clutch, patch_egg
 
 
 @pytest.fixture
@@ -28,6 +28,17 @@ def expired_photo_url(runtime, clock, photo_url):
     mark_unused_uploads(runtime)
     clock.advance_time(timedelta(days=7))
     return photo_url
+
+
+@pytest.fixture
+def clutch_with_undone_hatch(breeder, photo_url):
+    """The removed hatchling of its second egg has `photo_url`."""
+    clutch = create_clutch(breeder)
+    egg_id = clutch["eggIds"][1]
+    patch_egg(breeder, egg_id, status="hatched").raise_for_status()
+    patch_animal(breeder, egg_id, photoUrls=[photo_url]).raise_for_status()
+    patch_egg(breeder, egg_id, status="incubating").raise_for_status()
+    return clutch
 
 
 def test_unused_upload_stays_for_seven_days(runtime, clock, client, photo_url):
@@ -68,6 +79,33 @@ def test_photo_of_deleted_animal_is_deleted(runtime, clock, client, breeder, pho
     run_photo_cleanup(runtime, clock)
 
     assert client.get(photo_url).status_code == 404
+
+
+@pytest.mark.usefixtures("clutch_with_undone_hatch")
+def test_photo_of_restorable_hatchling_is_kept(runtime, clock, client, photo_url):
+    run_photo_cleanup(runtime, clock)
+
+    assert client.get(photo_url).status_code == 200
+
+
+def test_photo_of_removed_hatchling_is_deleted_with_its_clutch(
+    runtime, clock, breeder, photo_url, clutch_with_undone_hatch
+):
+    breeder.delete(f"/clutches/{clutch_with_undone_hatch['id']}").raise_for_status()
+
+    run_photo_cleanup(runtime, clock)
+
+    assert breeder.get(photo_url).status_code == 404
+
+
+def test_photo_of_removed_hatchling_is_deleted_with_its_egg(
+    runtime, clock, breeder, photo_url, clutch_with_undone_hatch
+):
+    patch_clutch(breeder, clutch_with_undone_hatch["id"], eggCount=1).raise_for_status()
+
+    run_photo_cleanup(runtime, clock)
+
+    assert breeder.get(photo_url).status_code == 404
 
 
 def test_only_the_removed_photo_of_an_animal_is_deleted(runtime, clock, client, breeder):
