@@ -23,22 +23,22 @@ def list_record_changes(
     transaction: Transaction, *, owner: User, since_revision: int, sync_token: UUID | None
 ) -> RecordChanges:
     """Return the changes after `since_revision`, or a snapshot if `sync_token` is not the token of that revision."""
-    if sync_token is None:
-        changes = _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
-        return changes if changes.is_snapshot else changes.model_copy(update={"sync_token": UNVERIFIED_SYNC_TOKEN})
-    if sync_token != find_sync_token(transaction, owner_id=owner.id, revision=since_revision):
+    expected_token = find_sync_token(transaction, owner_id=owner.id, revision=since_revision)
+    is_snapshot = since_revision == 0 if sync_token is None else sync_token != expected_token
+    if is_snapshot:
         return _load_changes(transaction, owner_id=owner.id, since_revision=0)
     if since_revision == owner.record_revision:
         return RecordChanges(
             revision=since_revision,
-            sync_token=sync_token,
+            sync_token=sync_token or UNVERIFIED_SYNC_TOKEN,
             is_snapshot=False,
             animals=[],
             pairings=[],
             clutches=[],
             eggs=[],
         )
-    return _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
+    changes = _load_changes(transaction, owner_id=owner.id, since_revision=since_revision)
+    return changes if sync_token else changes.model_copy(update={"sync_token": UNVERIFIED_SYNC_TOKEN})
 
 
 def _load_changes(transaction: Transaction, *, owner_id: UUID, since_revision: int) -> RecordChanges:

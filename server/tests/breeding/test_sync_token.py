@@ -59,10 +59,11 @@ def test_revision_kept_in_restore_gets_only_changes(breeder, runtime):
     assert (list_animal_names(changes), changes["isSnapshot"]) == (["Birch"], False)
 
 
-def test_token_of_unverified_changes_gets_snapshot(breeder):
+@pytest.mark.parametrize("since_revision", [1, 2])
+def test_token_of_unverified_changes_gets_snapshot(breeder, since_revision):
     create_animal(breeder, name="Ash")
     create_animal(breeder, name="Birch")
-    unverified_changes = get_records(breeder, since_revision=1)
+    unverified_changes = get_records(breeder, since_revision=since_revision)
 
     changes = get_next_changes(breeder, unverified_changes)
 
