@@ -12,7 +12,7 @@ export function BreederGate({ children }: { children: ReactNode }) {
     <NotFoundScreen
       title={t("accounts.breederOnly.title")}
       message={t("accounts.breederOnly.message")}
-      action={{ label: t("accounts.profile.title"), onPress: () => router.push("/settings/profile") }}
+      action={{ label: t("accounts.profile.title"), onPress: () => router.navigate("/settings/profile") }}
     />
   );
 }

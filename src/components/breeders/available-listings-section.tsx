@@ -41,7 +41,7 @@ export function AvailableListingsSection({ magazine, isOwner }: { magazine: Maga
     <TextButton
       label={t("breeders.seeAll", { count: availableCount })}
       accessibilityLabel={t("breeders.listings.seeAllLabel")}
-      onPress={() => router.push(`/b/${slug}/listings`)}
+      onPress={() => router.navigate(`/b/${slug}/listings`)}
     />
   );
   return (

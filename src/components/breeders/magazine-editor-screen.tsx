@@ -58,7 +58,7 @@ export function MagazineEditorScreen() {
             icon="location-outline"
             title={t("breeders.editor.profile")}
             subtitle={joinWithDots(account.shopName ?? account.displayName, account.city)}
-            onPress={() => router.push("/settings/profile")}
+            onPress={() => router.navigate("/settings/profile")}
           />
           <ToggleField
             control={control}

@@ -45,7 +45,7 @@ function MagazinePage({ magazine }: { magazine: Magazine }) {
             isCompact
             icon="create-outline"
             label={t("breeders.editPage")}
-            onPress={() => router.push("/magazine/edit")}
+            onPress={() => router.navigate("/magazine/edit")}
           />
         ) : (
           <Button isCompact icon="chatbubble" label={t("breeders.chat")} onPress={openChat} />

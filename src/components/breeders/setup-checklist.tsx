@@ -47,7 +47,7 @@ export function SetupChecklist({ magazine }: { magazine: Magazine }) {
           icon={linksByStep[step].icon}
           title={t(`breeders.setup.${step}.title`)}
           subtitle={t(`breeders.setup.${step}.subtitle`)}
-          onPress={() => router.push(linksByStep[step].href)}
+          onPress={() => router.navigate(linksByStep[step].href)}
         />
       ))}
     </RowGroup>

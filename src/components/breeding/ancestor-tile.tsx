@@ -27,7 +27,7 @@ export function AncestorTile({ ancestor: { role, generation, name, animal } }: {
   return (
     <Card
       accessibilityLabel={joinWithCommas(roleName, displayName, morphText)}
-      onPress={animal && (() => router.push(`/animals/${animal.id}`))}
+      onPress={animal && (() => router.navigate(`/animals/${animal.id}`))}
       style={[styles.tile, animal && styles.linkedTile, name === null && styles.unknownTile]}
     >
       {photo && <PhotoImage photo={photo} style={StyleSheet.absoluteFill} />}

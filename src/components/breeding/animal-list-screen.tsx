@@ -17,7 +17,7 @@ import { t } from "@/i18n";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
 
 function openNewAnimal(): void {
-  router.push("/animals/new");
+  router.navigate("/animals/new");
 }
 
 function renderTile(animal: LocalAnimal): ReactElement {
@@ -25,7 +25,7 @@ function renderTile(animal: LocalAnimal): ReactElement {
 }
 
 function renderRow(animal: LocalAnimal): ReactElement {
-  return <AnimalRow animal={animal} onPress={() => router.push(`/animals/${animal.id}`)} />;
+  return <AnimalRow animal={animal} onPress={() => router.navigate(`/animals/${animal.id}`)} />;
 }
 
 export function AnimalListScreen() {
@@ -62,7 +62,7 @@ function EmptyListMessage({ list }: { list: AnimalList }) {
         title={t("breeding.list.emptyTitle")}
         message={t("breeding.list.emptyMessage")}
         action={{ label: t("breeding.list.addFirst"), icon: "add", onPress: openNewAnimal }}
-        secondaryAction={{ label: t("breeding.list.import"), onPress: () => router.push("/import") }}
+        secondaryAction={{ label: t("breeding.list.import"), onPress: () => router.navigate("/import") }}
       />
     );
   }

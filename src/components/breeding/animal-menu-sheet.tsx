@@ -25,7 +25,7 @@ export function AnimalMenuSheet({ animal, onDelete, isOpen, onClose }: AnimalMen
     {
       icon: "git-network-outline",
       label: t("breeding.menu.checkInbreeding"),
-      onPress: () => router.push(`/inbreeding?firstAnimalId=${animal.id}`),
+      onPress: () => router.navigate(`/inbreeding?firstAnimalId=${animal.id}`),
     },
     ...statusActions,
     { icon: "trash-outline", label: t("common.delete"), isDestructive: true, onPress: onDelete },

@@ -26,7 +26,7 @@ export function AnimalPairingsSection({ animal: { id, sex, status } }: { animal:
             key={pairing.id}
             pairing={pairing}
             detail={t("breeding.detail.clutchCount", { count: pairing.clutches.length })}
-            onPress={() => router.push(`/pairings/${pairing.id}`)}
+            onPress={() => router.navigate(`/pairings/${pairing.id}`)}
           />
         ))}
         {visiblePairings.length < pairings.length && (
@@ -41,7 +41,7 @@ export function AnimalPairingsSection({ animal: { id, sex, status } }: { animal:
           <ListRow
             icon="add"
             title={t("breeding.detail.newPairing")}
-            onPress={() => router.push(`/pairings/new?${sex === "male" ? "maleId" : "femaleId"}=${id}`)}
+            onPress={() => router.navigate(`/pairings/new?${sex === "male" ? "maleId" : "femaleId"}=${id}`)}
           />
         )}
       </RowGroup>

@@ -40,20 +40,24 @@ function AnimalProfile({ animal, onDelete }: { animal: LocalAnimal; onDelete: ()
 
   const actions = (
     <>
-      <IconButton icon="create-outline" label={t("common.edit")} onPress={() => router.push(`/animals/${id}/edit`)} />
+      <IconButton
+        icon="create-outline"
+        label={t("common.edit")}
+        onPress={() => router.navigate(`/animals/${id}/edit`)}
+      />
       <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={menuSheet.onOpen} />
     </>
   );
   const listingAction = activeListing
-    ? { label: t("breeding.detail.viewListing"), onPress: () => router.push(`/l/${activeListing.id}`) }
-    : { label: t("breeding.detail.listForSale"), onPress: () => router.push(`/listings/new?animalId=${id}`) };
+    ? { label: t("breeding.detail.viewListing"), onPress: () => router.navigate(`/l/${activeListing.id}`) }
+    : { label: t("breeding.detail.listForSale"), onPress: () => router.navigate(`/listings/new?animalId=${id}`) };
   const footer = (
     <ButtonRow>
       <Button
         variant="secondary"
         icon="qr-code-outline"
         label={t("breeding.detail.label")}
-        onPress={() => router.push(`/labels?animalIds=${id}`)}
+        onPress={() => router.navigate(`/labels?animalIds=${id}`)}
       />
       {animal.status === "active" && <Button {...listingAction} />}
     </ButtonRow>

@@ -14,7 +14,7 @@ import type { LocalAnimal } from "@/utils/breeding/record-types";
 export function AnimalTile({ animal }: { animal: LocalAnimal }) {
   const { facts, accessibilityLabel } = useAnimalSummary(animal);
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => router.push(`/animals/${animal.id}`)}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => router.navigate(`/animals/${animal.id}`)}>
       <PhotoImage photo={animal.photos[0]} style={styles.photo} />
       <VStack gap="xs" style={styles.badges}>
         <AnimalStatusBadge status={animal.status} />

@@ -16,7 +16,10 @@ export function PedigreeSection({ animal }: { animal: LocalAnimal }) {
   const records = useBreedingRecords();
   const egg = records.eggs.get(animal.id);
   const clutchLink = egg && (
-    <TextButton label={t("breeding.pedigree.viewClutch")} onPress={() => router.push(`/clutches/${egg.clutchId}`)} />
+    <TextButton
+      label={t("breeding.pedigree.viewClutch")}
+      onPress={() => router.navigate(`/clutches/${egg.clutchId}`)}
+    />
   );
   return (
     <ContentSection isProminent title={t("breeding.pedigree.title")} accessory={clutchLink}>
@@ -35,7 +38,7 @@ function PedigreeChart({ animalId, parents }: { animalId: string; parents: Pedig
           icon="git-network-outline"
           title={t("breeding.pedigree.emptyTitle")}
           subtitle={t("breeding.pedigree.emptyMessage")}
-          onPress={() => router.push(`/animals/${animalId}/edit`)}
+          onPress={() => router.navigate(`/animals/${animalId}/edit`)}
         />
       </RowGroup>
     );

@@ -75,7 +75,12 @@ function RejectionPanel({ entry, editorPath }: RejectionPanelProps) {
       <HStack gap="sm" style={styles.buttons}>
         {editorPath && (
           <>
-            <Button isCompact label={t("common.edit")} onPress={() => router.push(editorPath)} style={styles.button} />
+            <Button
+              isCompact
+              label={t("common.edit")}
+              onPress={() => router.navigate(editorPath)}
+              style={styles.button}
+            />
             <Button isCompact variant="secondary" label={t("common.retry")} onPress={retryEdit} style={styles.button} />
           </>
         )}

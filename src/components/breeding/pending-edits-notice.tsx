@@ -13,7 +13,7 @@ export function PendingEditsNotice() {
   const entries = useUnsyncedEntries();
   const isDelayed = useSustainedFlag(entries.length > 0, PENDING_NOTICE_DELAY_MS);
   const rejectedCount = entries.filter((entry) => entry.status === "rejected").length;
-  const action = { label: t("breeding.sync.review"), onPress: () => router.push("/pending-edits") };
+  const action = { label: t("breeding.sync.review"), onPress: () => router.navigate("/pending-edits") };
 
   if (rejectedCount > 0) {
     return (

@@ -29,7 +29,7 @@ export function ChatRow({ row }: { row: ChatRowContent }) {
   return (
     <Card
       accessibilityLabel={joinWithCommas(name, unreadLabel, row.preview, time)}
-      onPress={() => router.push(`/chats/${row.peerId}`)}
+      onPress={() => router.navigate(`/chats/${row.peerId}`)}
       style={styles.row}
     >
       <View style={styles.pictures}>

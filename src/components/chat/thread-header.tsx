@@ -41,7 +41,7 @@ export function ThreadHeader({ thread: { peer, peerCity } }: { thread: ChatThrea
       {peer?.breederSlug ? (
         <Touchable
           aria-label={joinWithCommas(peer.name, peerCity, t("chat.actions.breederPage"))}
-          onPress={() => router.push(`/b/${peer.breederSlug}`)}
+          onPress={() => router.navigate(`/b/${peer.breederSlug}`)}
           style={styles.identity}
         >
           {identity}
@@ -68,7 +68,7 @@ function PeerMenu({ peer }: { peer: UserSummary }) {
           peer.breederSlug !== null && {
             label: t("chat.actions.breederPage"),
             icon: "storefront-outline",
-            onPress: () => router.push(`/b/${peer.breederSlug}`),
+            onPress: () => router.navigate(`/b/${peer.breederSlug}`),
           },
           ...actions,
           blockAction,

@@ -23,7 +23,7 @@ export function CommonAncestorRow({ ancestor, pair }: { ancestor: CommonAncestor
     <Touchable
       aria-label={joinWithCommas(name, firstDepths, secondDepths, t("inbreeding.share", { percentage }))}
       disabled={ancestor.isDeleted}
-      onPress={() => router.push(`/animals/${ancestor.id}`)}
+      onPress={() => router.navigate(`/animals/${ancestor.id}`)}
       style={styles.row}
     >
       <Thumbnail photo={ancestor.photo} size={64} />

@@ -14,7 +14,7 @@ export function NoLabelsMessage({ selection, onChoose }: { selection: LabelSelec
   const hasChoices = kind === "animals" ? animals.size > 0 : hasSuggestion;
 
   const chooseAction = { label: t(`labels.${kind}.choose`), onPress: onChoose };
-  const addAction = { label: t(`labels.${kind}.add`), onPress: () => router.push(editorPaths[kind]) };
+  const addAction = { label: t(`labels.${kind}.add`), onPress: () => router.navigate(editorPaths[kind]) };
   const suggestedAction = {
     label: t(`labels.${kind}.suggestion`, { count: suggestedIds.length }),
     onPress: () => addIds(suggestedIds),

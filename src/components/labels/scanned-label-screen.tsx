@@ -61,7 +61,7 @@ function PublicLabelScreen({ recordId }: ScannedLabelProps) {
 function PrivateRecordMessage() {
   const isSignedIn = useOptionalAccount() !== null;
   const browseAction = { label: t("common.notFound.action"), onPress: () => router.dismissTo("/") };
-  const signInAction = { label: t("labels.scan.signIn"), onPress: () => router.push("/sign-in") };
+  const signInAction = { label: t("labels.scan.signIn"), onPress: () => router.navigate("/sign-in") };
   return (
     <EmptyMessage
       icon="lock-closed-outline"

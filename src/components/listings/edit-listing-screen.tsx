@@ -31,7 +31,7 @@ function EditListingForm({ listing }: { listing: ListingDetail }) {
         variant="secondary"
         icon="images-outline"
         label={t("listings.form.editRecord")}
-        onPress={() => router.push(`/animals/${listing.animalId}/edit`)}
+        onPress={() => router.navigate(`/animals/${listing.animalId}/edit`)}
       />
     </FormScreen>
   );

@@ -39,7 +39,7 @@ export function ListableAnimalsScreen() {
               icon="pricetag-outline"
               title={t(searchText ? "breeding.picker.noMatchTitle" : "listings.form.noAnimalsTitle")}
               message={t("listings.form.noAnimalsMessage")}
-              action={{ label: t("listings.form.addAnimal"), onPress: () => router.push("/animals/new") }}
+              action={{ label: t("listings.form.addAnimal"), onPress: () => router.navigate("/animals/new") }}
             />
           </RecordsPlaceholder>
         }

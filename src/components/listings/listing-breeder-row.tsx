@@ -22,7 +22,7 @@ export function ListingBreederRow({ breeder, distanceKm }: { breeder: BreederSum
   return (
     <Touchable
       aria-label={joinWithCommas(breeder.name, describeRating(breeder), breeder.city, distance)}
-      onPress={() => router.push(`/b/${breeder.slug}`)}
+      onPress={() => router.navigate(`/b/${breeder.slug}`)}
       style={styles.row}
     >
       <Avatar name={breeder.name} photo={breeder.avatar} size={46} />

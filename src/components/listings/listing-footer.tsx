@@ -31,13 +31,13 @@ function KeeperButtons({ listing, isCompact }: FooterButtonsProps) {
         variant="secondary"
         isCompact={isCompact}
         label={t("listings.detail.breederPage")}
-        onPress={() => router.push(`/b/${listing.breederSlug}`)}
+        onPress={() => router.navigate(`/b/${listing.breederSlug}`)}
       />
       <Button
         isCompact={isCompact}
         icon={isCompact ? undefined : "chatbubble"}
         label={t("listings.detail.chat")}
-        onPress={() => router.push(`/chats/${listing.breederId}?listingId=${listing.id}`)}
+        onPress={() => router.navigate(`/chats/${listing.breederId}?listingId=${listing.id}`)}
       />
     </ButtonRow>
   );

@@ -31,7 +31,7 @@ export function ListingHeaderActions({ listing, shareUrl, isOwner }: ListingHead
   const recordAction: SheetAction = {
     label: t("listings.manage.openRecord"),
     icon: "document-text-outline",
-    onPress: () => router.push(`/animals/${listing.animalId}`),
+    onPress: () => router.navigate(`/animals/${listing.animalId}`),
   };
 
   return (

@@ -15,7 +15,10 @@ export function MoreFromBreeder({ listing }: { listing: ListingSummary }) {
   if (otherListings.length === 0) return null;
 
   const seeAllButton = otherListings.length > MAX_CARD_COUNT && (
-    <TextButton label={t("listings.detail.seeAll")} onPress={() => router.push(`/b/${listing.breederSlug}/listings`)} />
+    <TextButton
+      label={t("listings.detail.seeAll")}
+      onPress={() => router.navigate(`/b/${listing.breederSlug}/listings`)}
+    />
   );
   return (
     <ContentSection isProminent title={t("listings.detail.moreFromBreeder")} accessory={seeAllButton}>

@@ -77,7 +77,7 @@ function NewListingForm({ animal, defaultCurrency }: { animal: LocalAnimal; defa
         <Notice
           icon="camera-outline"
           text={t("listings.form.noPhoto")}
-          action={{ label: t("listings.form.addPhoto"), onPress: () => router.push(`/animals/${animal.id}/edit`) }}
+          action={{ label: t("listings.form.addPhoto"), onPress: () => router.navigate(`/animals/${animal.id}/edit`) }}
         />
       )}
       <ListingFields control={editor.form.control} />

@@ -16,7 +16,7 @@ import { useItemDisclosure } from "@/hooks/use-item-disclosure";
 import { t } from "@/i18n";
 
 function openNewListing(): void {
-  router.push("/listings/new");
+  router.navigate("/listings/new");
 }
 
 export function OwnListingsScreen() {

@@ -35,6 +35,6 @@ export function buildEditAction(listing: ListingSummary): ButtonAction {
   return {
     label: t("listings.manage.edit"),
     icon: "create-outline",
-    onPress: () => router.push(`/listings/${listing.id}/edit`),
+    onPress: () => router.navigate(`/listings/${listing.id}/edit`),
   };
 }

@@ -17,7 +17,7 @@ export function ClusterSheet({ breeders, isOpen, onClose }: SheetState & { breed
   const { closeAndRun, onDismiss } = useAfterDismiss(onClose);
   const isFullHeight = breeders.length > MAX_COMPACT_ROW_COUNT;
   const renderRow = (breeder: NearbyBreeder) => (
-    <NearbyBreederRow breeder={breeder} onPress={() => closeAndRun(() => router.push(`/b/${breeder.slug}`))} />
+    <NearbyBreederRow breeder={breeder} onPress={() => closeAndRun(() => router.navigate(`/b/${breeder.slug}`))} />
   );
 
   return (

@@ -36,7 +36,7 @@ export function NearbyList({ ref, query, selectedId, ...searchProps }: NearbyLis
           <NearbyBreederRow
             breeder={breeder}
             isSelected={breeder.id === selectedId}
-            onPress={() => router.push(`/b/${breeder.slug}`)}
+            onPress={() => router.navigate(`/b/${breeder.slug}`)}
           />
           {breeder === lastBreeder && (
             <AppText variant="caption" color="mutedForeground" align="center">

@@ -16,7 +16,7 @@ export function InboxButtons() {
         icon="notifications-outline"
         label={joinWithCommas(t("notifications.title"), hasUnreadEntries && t("notifications.unread"))}
         hasDot={hasUnreadEntries}
-        onPress={() => router.push("/notifications")}
+        onPress={() => router.navigate("/notifications")}
       />
       <IconButton
         icon="chatbubble-outline"
@@ -25,7 +25,7 @@ export function InboxButtons() {
           unreadChatCount > 0 && t("chat.unreadCount", { count: unreadChatCount }),
         )}
         hasDot={unreadChatCount > 0}
-        onPress={() => router.push("/chats")}
+        onPress={() => router.navigate("/chats")}
       />
     </>
   );

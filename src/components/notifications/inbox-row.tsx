@@ -40,7 +40,7 @@ export function InboxRow({ entry, onRead }: InboxRowProps) {
 
   function openSubject(): void {
     if (!entry.isRead) onRead(entry.id);
-    router.push(path);
+    router.navigate(path);
   }
 
   return (

@@ -13,7 +13,7 @@ import { useHasUnreadEntries, useInboxActions, useInboxEntries } from "@/hooks/n
 import { t } from "@/i18n";
 
 function openSettings(): void {
-  router.push("/settings/notifications");
+  router.navigate("/settings/notifications");
 }
 
 export function InboxScreen() {

@@ -50,7 +50,7 @@ export function AuthorRow({ item, timestamp, onOpenMenu }: AuthorRowProps) {
         <Touchable
           role="link"
           aria-label={joinWithCommas(t("posts.post.openBreeder", { name }), timeAgo)}
-          onPress={() => router.push(`/b/${breederSlug}`)}
+          onPress={() => router.navigate(`/b/${breederSlug}`)}
           style={styles.identity}
         >
           {identity}

@@ -17,7 +17,7 @@ import { t } from "@/i18n";
 import type { LoungeItem } from "@/utils/posts/lounge-item";
 
 function openComposer(): void {
-  router.push("/posts/new");
+  router.navigate("/posts/new");
 }
 
 export function LoungeScreen() {

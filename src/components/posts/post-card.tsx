@@ -23,7 +23,7 @@ interface PostCardProps {
 }
 
 export function PostCard({ post, onOpenMenu, isExpanded, onPressComments }: PostCardProps) {
-  const openPost = () => router.push(`/posts/${post.id}`);
+  const openPost = () => router.navigate(`/posts/${post.id}`);
   const body = isExpanded ? (
     <AppText selectable style={styles.body}>
       {post.body}

@@ -46,7 +46,7 @@ function FeaturedBreeder({ breeder }: { breeder: UserSummary }) {
           title={breeder.name}
           subtitle={t("posts.story.visitBreeder")}
           leading={<Avatar name={breeder.name} photo={breeder.avatar} size={52} />}
-          onPress={() => router.push(`/b/${breeder.breederSlug}`)}
+          onPress={() => router.navigate(`/b/${breeder.breederSlug}`)}
         />
       </RowGroup>
     </ContentSection>

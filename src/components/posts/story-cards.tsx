@@ -19,7 +19,7 @@ interface StoryCardProps {
 }
 
 function openStory(story: StorySummary): void {
-  router.push(`/stories/${story.id}`);
+  router.navigate(`/stories/${story.id}`);
 }
 
 function formatCardLabel(story: StorySummary): string {

@@ -39,7 +39,7 @@ export function ReviewsSection({ magazine, isOwner }: { magazine: Magazine; isOw
     <TextButton
       label={t("breeders.seeAll", { count: reviewCount })}
       accessibilityLabel={t("reviews.seeAllLabel")}
-      onPress={() => router.push(`/b/${slug}/reviews`)}
+      onPress={() => router.navigate(`/b/${slug}/reviews`)}
     />
   );
   return (

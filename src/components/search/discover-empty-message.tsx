@@ -28,7 +28,7 @@ export function DiscoverEmptyMessage() {
     );
   }
 
-  const listAction = { label: t("search.noListings.breederAction"), onPress: () => router.push("/listings/new") };
+  const listAction = { label: t("search.noListings.breederAction"), onPress: () => router.navigate("/listings/new") };
   return (
     <EmptyMessage
       icon="storefront-outline"

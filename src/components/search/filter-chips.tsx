@@ -26,7 +26,7 @@ export function FilterChips({ onOpenGroup }: { onOpenGroup: (group: FilterGroup)
         label={t("search.nearbyBreeders")}
         variant="tinted"
         icon="location"
-        onPress={() => router.push("/nearby")}
+        onPress={() => router.navigate("/nearby")}
       />
       {FILTER_GROUPS.map((group) => (
         <Chip key={group} label={t(`search.filters.groups.${group}`)} onPress={() => onOpenGroup(group)} />

@@ -75,7 +75,7 @@ function MorphRow({ morph: { name, species }, input }: { morph: MorphSuggestion;
 function ShopRow({ shop, input }: { shop: ShopSuggestion; input: SearchInput }) {
   function openShop(): void {
     input.stopEditing();
-    router.push(`/b/${shop.slug}`);
+    router.navigate(`/b/${shop.slug}`);
   }
 
   return (

@@ -55,20 +55,20 @@ function HubContent() {
         )}
         <HubTiles hub={hub} />
       </VStack>
-      <LatestHatchlings clutches={seasonSummary.clutches} onSeeAll={() => router.push("/eggs?group=hatched")} />
+      <LatestHatchlings clutches={seasonSummary.clutches} onSeeAll={() => router.navigate("/eggs?group=hatched")} />
       <ContentSection isProminent title={t("season.hub.spreadsheets")}>
         <RowGroup>
           <ListRow
             icon="download-outline"
             title={t("season.hub.import")}
             subtitle={t("season.hub.importHint")}
-            onPress={() => router.push("/import")}
+            onPress={() => router.navigate("/import")}
           />
           <ListRow
             icon="share-outline"
             title={t("season.hub.export")}
             subtitle={t("season.hub.exportHint")}
-            onPress={() => router.push("/export")}
+            onPress={() => router.navigate("/export")}
           />
         </RowGroup>
       </ContentSection>

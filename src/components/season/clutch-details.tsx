@@ -24,7 +24,7 @@ export function ClutchDetails({ clutch, onEggPress }: Pick<EggListProps, "onEggP
   return (
     <>
       <RowGroup>
-        <PairingRow pairing={pairing} onPress={() => router.push(`/pairings/${pairing.id}`)} />
+        <PairingRow pairing={pairing} onPress={() => router.navigate(`/pairings/${pairing.id}`)} />
       </RowGroup>
       {isIncubatingClutch(clutch) && (
         <Card>

@@ -14,7 +14,7 @@ import { t } from "@/i18n";
 export function ClutchListScreen() {
   const { season, clutches } = useSeasonSummary();
   const { refreshRecords } = useRecordsQuery();
-  const openNewClutch = () => router.push("/clutches/new");
+  const openNewClutch = () => router.navigate("/clutches/new");
 
   return (
     <StackScreen

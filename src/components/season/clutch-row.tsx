@@ -38,7 +38,7 @@ export function ClutchRow({ clutch, isWithinPairing }: ClutchRowProps) {
   return (
     <Touchable
       aria-label={joinWithCommas(title, caption, result)}
-      onPress={() => router.push(`/clutches/${clutch.id}`)}
+      onPress={() => router.navigate(`/clutches/${clutch.id}`)}
       style={styles.row}
     >
       <View style={styles.preview}>

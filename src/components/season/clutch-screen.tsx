@@ -26,8 +26,8 @@ export function ClutchScreen({ clutchId }: { clutchId: string }) {
   if (!clutch) return <MissingRecordScreen kind="clutch" />;
 
   const eggIds = clutch.eggs.map((egg) => egg.id).join();
-  const openEditor = () => router.push(`/clutches/${clutchId}/edit`);
-  const openLabels = () => router.push({ pathname: "/labels", params: { eggIds } });
+  const openEditor = () => router.navigate(`/clutches/${clutchId}/edit`);
+  const openLabels = () => router.navigate({ pathname: "/labels", params: { eggIds } });
 
   return (
     <RecordDetailScreen

@@ -29,7 +29,10 @@ export function EggSheet({ egg, isOpen, onClose }: EggSheetProps) {
   }
 
   function openLabel(): void {
-    router.push({ pathname: "/labels", params: egg.hatchling ? { animalIds: egg.hatchling.id } : { eggIds: egg.id } });
+    router.navigate({
+      pathname: "/labels",
+      params: egg.hatchling ? { animalIds: egg.hatchling.id } : { eggIds: egg.id },
+    });
   }
 
   return (

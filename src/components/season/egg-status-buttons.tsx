@@ -60,7 +60,7 @@ function HatchedEggButtons({ egg, closeAndRun }: EggStatusButtonsProps) {
       {hatchling && (
         <Button
           label={t("season.egg.openHatchling")}
-          onPress={() => closeAndRun(() => router.push(`/animals/${hatchling.id}`))}
+          onPress={() => closeAndRun(() => router.navigate(`/animals/${hatchling.id}`))}
         />
       )}
       <ButtonRow>
@@ -68,7 +68,7 @@ function HatchedEggButtons({ egg, closeAndRun }: EggStatusButtonsProps) {
           <Button
             label={t("season.egg.editHatch")}
             variant="secondary"
-            onPress={() => closeAndRun(() => router.push(`/eggs/${egg.id}`))}
+            onPress={() => closeAndRun(() => router.navigate(`/eggs/${egg.id}`))}
           />
         )}
         <Button label={t("season.egg.undoHatch")} variant="destructive" onPress={() => closeAndRun(confirmUndoHatch)} />

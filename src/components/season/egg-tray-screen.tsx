@@ -24,7 +24,7 @@ export function EggTrayScreen({ initialGroup }: { initialGroup: EggGroup }) {
   const { season, group, setGroup, counts, rows } = useEggTray(initialGroup);
   const { refreshRecords } = useRecordsQuery();
   const eggSheet = useItemDisclosure<LinkedEgg>();
-  const openNewClutch = () => router.push("/clutches/new");
+  const openNewClutch = () => router.navigate("/clutches/new");
   const isIncubating = group === "incubating";
   const options = EGG_GROUPS.map((value) => ({
     value,

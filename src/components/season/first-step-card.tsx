@@ -33,7 +33,7 @@ export function FirstStepCard({ step }: { step: FirstStep }) {
         </VStack>
         <EggIllustration status="hatched" width={64} />
       </HStack>
-      <Button label={t(`season.start.${step}.action`)} icon="add" onPress={() => router.push(href)} />
+      <Button label={t(`season.start.${step}.action`)} icon="add" onPress={() => router.navigate(href)} />
     </HeroCard>
   );
 }

@@ -24,7 +24,7 @@ export function HubTile({ href, icon, title, caption, count, isCaptionUrgent }: 
   return (
     <Card
       accessibilityLabel={joinWithCommas(title, countText, caption)}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={styles.tile}
     >
       <HStack justify="space-between">

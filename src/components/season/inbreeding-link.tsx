@@ -12,7 +12,7 @@ export function InbreedingLink({ maleId, femaleId }: { maleId: string; femaleId:
         title={t("season.hub.inbreeding")}
         subtitle={t("season.pairing.inbreedingHint")}
         onPress={() =>
-          router.push({ pathname: "/inbreeding", params: { firstAnimalId: maleId, secondAnimalId: femaleId } })
+          router.navigate({ pathname: "/inbreeding", params: { firstAnimalId: maleId, secondAnimalId: femaleId } })
         }
       />
     </RowGroup>

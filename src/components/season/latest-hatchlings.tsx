@@ -36,7 +36,7 @@ export function LatestHatchlings({ clutches, onSeeAll }: { clutches: LinkedClutc
           <Touchable
             key={id}
             aria-label={joinWithCommas(name, formatMorphList(morphs))}
-            onPress={() => router.push(`/animals/${id}`)}
+            onPress={() => router.navigate(`/animals/${id}`)}
             style={styles.item}
           >
             <Thumbnail photo={photos[0]} size={PHOTO_SIZE} />

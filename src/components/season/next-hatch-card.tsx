@@ -41,7 +41,7 @@ export function NextHatchCard({
     <HeroCard>
       <Touchable
         aria-label={joinWithCommas(t("season.hub.nextHatch"), headline, detail)}
-        onPress={() => router.push("/eggs")}
+        onPress={() => router.navigate("/eggs")}
       >
         <HStack gap="xs">
           <VStack gap="xs" isFlexible>

@@ -26,7 +26,7 @@ export function PairingCard({ pairing }: { pairing: LinkedPairing }) {
   return (
     <Card
       accessibilityLabel={joinWithCommas(formatPairName(pairing), summary, incubatingText)}
-      onPress={() => router.push(`/pairings/${pairing.id}`)}
+      onPress={() => router.navigate(`/pairings/${pairing.id}`)}
       style={styles.card}
     >
       <HStack gap="sm" align="flex-start">

@@ -73,7 +73,7 @@ function ParentLink({ animal, sex }: ParentPortraitProps) {
     <Touchable
       aria-label={joinWithCommas(t(`catalog.sex.${sex}`), formatParentName(animal), animal?.morphs.join(", "))}
       disabled={!animal}
-      onPress={() => animal && router.push(`/animals/${animal.id}`)}
+      onPress={() => animal && router.navigate(`/animals/${animal.id}`)}
       style={styles.parent}
     >
       <ParentPortrait animal={animal} sex={sex} />

@@ -14,7 +14,7 @@ import { t } from "@/i18n";
 export function PairingListScreen() {
   const { season, pairings } = useSeasonSummary();
   const { refreshRecords } = useRecordsQuery();
-  const openNewPairing = () => router.push("/pairings/new");
+  const openNewPairing = () => router.navigate("/pairings/new");
 
   return (
     <StackScreen

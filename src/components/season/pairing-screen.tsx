@@ -21,8 +21,8 @@ export function PairingScreen({ pairingId }: { pairingId: string }) {
   });
   if (!pairing) return <MissingRecordScreen kind="pairing" />;
 
-  const openEditor = () => router.push(`/pairings/${pairingId}/edit`);
-  const openNewClutch = () => router.push({ pathname: "/clutches/new", params: { pairingId } });
+  const openEditor = () => router.navigate(`/pairings/${pairingId}/edit`);
+  const openNewClutch = () => router.navigate({ pathname: "/clutches/new", params: { pairingId } });
 
   return (
     <RecordDetailScreen

@@ -22,7 +22,7 @@ export function TrayCard({ clutch, ...wellProps }: EggListProps & { clutch: Link
       <HStack gap="sm" style={styles.header}>
         <Touchable
           aria-label={joinWithCommas(pairName, caption)}
-          onPress={() => router.push(`/clutches/${clutch.id}`)}
+          onPress={() => router.navigate(`/clutches/${clutch.id}`)}
           style={styles.text}
         >
           <AppText variant="emphasis" numberOfLines={2}>

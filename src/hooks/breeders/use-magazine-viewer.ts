@@ -14,7 +14,7 @@ interface MagazineViewer {
 /** What the viewer can do on `magazine`. While signed out, each action opens Sign in, which returns to the page. */
 export function useMagazineViewer(magazine: Magazine): MagazineViewer {
   const account = useOptionalAccount();
-  const openProtectedRoute = (href: Href) => router.push(account ? href : "/sign-in");
+  const openProtectedRoute = (href: Href) => router.navigate(account ? href : "/sign-in");
   return {
     isOwner: account?.id === magazine.id,
     openChat: () => openProtectedRoute(`/chats/${magazine.id}`),

@@ -9,6 +9,6 @@ export function useOpenListing(): (listing: ListingSummary) => void {
   const queryClient = useQueryClient();
   return (listing) => {
     queryClient.setQueryData(listingQueryKeys.getSummaryKey(listing.id), listing);
-    router.push(`/l/${listing.id}`);
+    router.navigate(`/l/${listing.id}`);
   };
 }

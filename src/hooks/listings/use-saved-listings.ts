@@ -68,7 +68,7 @@ export function useSavedListingToggle(listingId: string): { isSaved: boolean; to
   });
 
   function toggleSaved(): void {
-    if (!isSignedIn) return router.push("/sign-in");
+    if (!isSignedIn) return router.navigate("/sign-in");
     playHaptic("selection");
     mutation.mutate({ id: listingId, shouldSave: !isSaved });
   }

@@ -77,7 +77,7 @@ export function useModerationActions({ ownerId, ...target }: ReportTarget & { ow
   const reportAction: ModerationAction = {
     label: t(`moderation.report.${target.targetType}`),
     icon: "flag-outline",
-    onPress: account ? reportDisclosure.onOpen : () => router.push("/sign-in"),
+    onPress: account ? reportDisclosure.onOpen : () => router.navigate("/sign-in"),
   };
   return {
     actions: [account?.id !== ownerId && reportAction, hideAction],

@@ -19,7 +19,10 @@ interface AlertAction {
   onPress: () => void;
 }
 
-export const manageSearchesAction = { label: t("search.alert.manage"), onPress: () => router.push("/saved-searches") };
+export const manageSearchesAction = {
+  label: t("search.alert.manage"),
+  onPress: () => router.navigate("/saved-searches"),
+};
 
 /** Returns the button that saves `shownFilters` as an alert, or opens the saved searches once that alert is on. */
 export function useAlertAction(shownFilters: SearchFilters): AlertAction {

@@ -33,7 +33,7 @@ export function useEggActions(egg: LinkedEgg): EggActions {
       hatchlingName: deletedAnimals.get(egg.id)?.name || formatHatchlingName(egg),
     });
     playHaptic("success");
-    router.push(`/eggs/${egg.id}`);
+    router.navigate(`/eggs/${egg.id}`);
   }
 
   function markEgg(status: Exclude<EggStatus, "hatched">): void {

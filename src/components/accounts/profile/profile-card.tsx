@@ -40,7 +40,7 @@ export function ProfileCard() {
             variant="secondary"
             icon="create-outline"
             label={t("accounts.profile.title")}
-            onPress={() => router.push("/settings/profile")}
+            onPress={() => router.navigate("/settings/profile")}
             style={styles.editButton}
           />
         </HStack>
