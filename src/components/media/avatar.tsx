@@ -12,14 +12,11 @@ interface AvatarProps {
   size?: number;
 }
 
+/** Skips punctuation and emoji, unless `name` has no letter or digit. */
 function getInitials(name: string): string {
-  // Destructuring takes a whole code point, where `word[0]` would split a surrogate pair.
-  return name
-    .trim()
-    .split(/\s+/, 2)
-    .map(([firstCharacter]) => firstCharacter)
-    .join("")
-    .toUpperCase();
+  const initials = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
+  const [firstCodePoint = ""] = name.trim();
+  return initials.slice(0, 2).join("").toUpperCase() || firstCodePoint;
 }
 
 export function Avatar({ name, photo, size = 40 }: AvatarProps) {
