@@ -10,7 +10,7 @@ import { useServices } from "@/hooks/use-services";
 import { t } from "@/i18n";
 
 export function NearbyScreen() {
-  const { area, setArea, deviceArea } = useSearchArea();
+  const { area, selectArea, deviceArea } = useSearchArea();
   const cityPicker = useDisclosure();
   return (
     <>
@@ -23,7 +23,7 @@ export function NearbyScreen() {
           </ScrollContent>
         </StackScreen>
       )}
-      <CityPickerSheet {...cityPicker} onSelect={setArea} />
+      <CityPickerSheet {...cityPicker} onSelect={selectArea} />
     </>
   );
 }

@@ -16,6 +16,8 @@ const MAX_POSITION_AGE_MS = 10 * 60_000;
 export interface DeviceArea {
   /** Asks for the location permission if the user has not answered yet. */
   locateDevice: () => void;
+  /** Clears `isDenied` and `error`, and ignores the result of a pending `locateDevice`. */
+  resetLocating: () => void;
   isLocating: boolean;
   isDenied: boolean;
   error: Error | null;
@@ -39,10 +41,11 @@ async function findDeviceArea(api: ApiClient): Promise<Area | null> {
 
 export function useDeviceArea(onLocated: (area: Area) => void): DeviceArea {
   const api = useApi();
-  const { mutate, isPending, data, error } = useMutation({ mutationFn: () => findDeviceArea(api) });
+  const { mutate, reset, isPending, data, error } = useMutation({ mutationFn: () => findDeviceArea(api) });
   return {
     // A callback of `mutate` is dropped on unmount, so a slow position does not replace a city typed meanwhile.
     locateDevice: () => mutate(undefined, { onSuccess: (area) => area && onLocated(area) }),
+    resetLocating: reset,
     isLocating: isPending,
     isDenied: data === null,
     error,

@@ -11,7 +11,7 @@ import { getAccountArea, type Area } from "@/utils/cities/area";
 
 interface SearchArea {
   area: Area | null;
-  setArea: (area: Area) => void;
+  selectArea: (area: Area) => void;
   deviceArea: DeviceArea;
 }
 
@@ -26,7 +26,12 @@ export function useSearchArea(): SearchArea {
     if (!hasArea) locateDevice();
   }, [hasArea]);
 
-  return { area, setArea, deviceArea };
+  function selectArea(selectedArea: Area): void {
+    deviceArea.resetLocating();
+    setArea(selectedArea);
+  }
+
+  return { area, selectArea, deviceArea };
 }
 
 export function useNearbyBreeders({ lat, lng }: Area, radiusKm: number): PagedQuery<NearbyBreeder> {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { NearbyScreen } from "@/components/nearby/nearby-screen";
 import { NativeAreaMap } from "@/components/platform/native-area-map";
@@ -7,6 +7,12 @@ import { buildAccount } from "@/test/factories/accounts";
 import { buildBreederSummary } from "@/test/factories/listings";
 import { pressButton } from "@/test/press-button";
 import { renderWithProviders } from "@/test/render";
+
+const mockRequestPermission = jest.fn();
+jest.mock("expo-location", () => ({
+  requestForegroundPermissionsAsync: () => mockRequestPermission(),
+  getLastKnownPositionAsync: async () => ({ coords: { latitude: 47.61, longitude: -122.33 } }),
+}));
 
 const BREEDER = { ...buildBreederSummary(), lat: 45.59, lng: -122.68, distanceKm: 7.784 };
 const NEIGHBOR = { ...BREEDER, id: "neighbor", name: "Moss Grove", slug: "moss-grove", lng: -122.67 };
@@ -63,4 +69,40 @@ it.each([0.05, -359.95])("separates pins after a zoom to longitudeDelta=%d", asy
   await fireEvent(await screen.findByLabelText("Map pin: 2 breeders"), "regionChangeComplete", { longitudeDelta });
 
   expect(screen.getByLabelText("Map pin: Moss Grove")).toBeOnTheScreen();
+});
+
+describe("choosing a city", () => {
+  async function renderAndChooseCity() {
+    await renderWithProviders(<NearbyScreen />, {
+      account: buildAccount({ city: null, lat: null, lng: null }),
+      routes: {
+        "GET /cities": { items: [{ id: 1, name: "Portland", label: "Portland, Oregon", lat: 45.52, lng: -122.68 }] },
+        "GET /cities/nearest": { label: "Seattle, Washington" },
+        "GET /nearby-breeders": { items: [BREEDER], nextCursor: null },
+      },
+    });
+    await pressButton("Choose a city");
+    await fireEvent.changeText(screen.getByLabelText("Search for a city"), "Portland");
+    await pressButton(/^Portland/);
+    await screen.findByText("1 near Portland");
+  }
+
+  it("removes the notice of a denied location permission", async () => {
+    mockRequestPermission.mockResolvedValue({ granted: false });
+
+    await renderAndChooseCity();
+
+    expect(screen.queryByText(/^Location is off/)).toBeNull();
+  });
+
+  it("ignores a device position that arrives later", async () => {
+    const { promise, resolve } = Promise.withResolvers();
+    mockRequestPermission.mockReturnValue(promise);
+    await renderAndChooseCity();
+
+    resolve({ granted: true });
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(screen.getByText("1 near Portland")).toBeOnTheScreen();
+  });
 });
