@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AnimalRow } from "@/components/breeding/animal-row";
 import { RecordsPlaceholder } from "@/components/breeding/records-placeholder";
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonAction } from "@/components/ui/button";
 import { EmptyMessage } from "@/components/ui/empty-message";
 import { RecyclingList } from "@/components/ui/recycling-list";
 import { SearchField } from "@/components/ui/search-field";
@@ -11,6 +11,7 @@ import { SelectionMark } from "@/components/ui/selection-mark";
 import { Sheet, type SheetState } from "@/components/ui/sheet";
 import { SCREEN_MARGIN, spacingScale } from "@/constants/layout";
 import { useBreedingRecords } from "@/hooks/breeding/use-breeding-records";
+import { useAfterDismiss } from "@/hooks/use-after-dismiss";
 import { t } from "@/i18n";
 import { filterAnimalsByQuery, orderAnimals } from "@/utils/breeding/animal-search";
 import type { LocalAnimal } from "@/utils/breeding/record-types";
@@ -24,14 +25,18 @@ interface AnimalChoicesProps {
   isMultiple?: boolean;
   /** Says why no animal is eligible. */
   emptyMessage?: string;
+  /** Offered when no animal is eligible. It closes the sheet. */
+  emptyAction?: ButtonAction;
   /** Further choices above the animals that match `query`. */
   renderHeader?: (query: string, matches: LocalAnimal[]) => ReactNode;
 }
 
 type AnimalPickerSheetProps = AnimalChoicesProps & SheetState & { title: string };
 
-export function AnimalPickerSheet({ title, isOpen, onClose, onSelect, ...choicesProps }: AnimalPickerSheetProps) {
-  const { isMultiple } = choicesProps;
+export function AnimalPickerSheet(props: AnimalPickerSheetProps) {
+  const { title, isOpen, onClose, onSelect, ...choicesProps } = props;
+  const { isMultiple, emptyAction } = choicesProps;
+  const { closeAndRun, onDismiss } = useAfterDismiss(onClose);
 
   function selectAnimal(animal: LocalAnimal): void {
     onSelect(animal);
@@ -40,22 +45,30 @@ export function AnimalPickerSheet({ title, isOpen, onClose, onSelect, ...choices
 
   const footer = isMultiple && <Button label={t("common.done")} onPress={onClose} />;
   return (
-    <Sheet isFullHeight title={title} isOpen={isOpen} onClose={onClose} footer={footer}>
-      <AnimalChoices {...choicesProps} onSelect={selectAnimal} />
+    <Sheet isFullHeight title={title} isOpen={isOpen} onClose={onClose} onDismiss={onDismiss} footer={footer}>
+      <AnimalChoices
+        {...choicesProps}
+        onSelect={selectAnimal}
+        emptyAction={emptyAction && { ...emptyAction, onPress: () => closeAndRun(emptyAction.onPress) }}
+      />
     </Sheet>
   );
 }
 
 function AnimalChoices(props: AnimalChoicesProps) {
-  const { isEligible, selectedIds, onSelect, isMultiple, emptyMessage, renderHeader } = props;
+  const { isEligible, selectedIds, onSelect, isMultiple, emptyMessage, emptyAction, renderHeader } = props;
   const { animals } = useBreedingRecords();
   const [query, setQuery] = useState("");
   const eligibleAnimals = orderAnimals(animals.values(), "name").filter((animal) => isEligible?.(animal) ?? true);
   const matches = filterAnimalsByQuery(eligibleAnimals, query);
-  const emptyText =
+  const emptyContent =
     eligibleAnimals.length > 0
       ? { title: t("breeding.picker.noMatchTitle"), message: t("breeding.picker.noMatchMessage") }
-      : { title: t("breeding.picker.emptyTitle"), message: emptyMessage ?? t("breeding.picker.emptyMessage") };
+      : {
+          title: t("breeding.picker.emptyTitle"),
+          message: emptyMessage ?? t("breeding.picker.emptyMessage"),
+          action: emptyAction,
+        };
 
   return (
     <>
@@ -77,7 +90,7 @@ function AnimalChoices(props: AnimalChoicesProps) {
         )}
         empty={
           <RecordsPlaceholder>
-            <EmptyMessage icon="search-outline" {...emptyText} />
+            <EmptyMessage icon="search-outline" {...emptyContent} />
           </RecordsPlaceholder>
         }
       />

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useController } from "react-hook-form";
 
 import { AnimalPickerSheet } from "@/components/breeding/animal-picker-sheet";
@@ -36,6 +37,10 @@ export function PartnerField({ control, sex, animal }: ParentPortraitProps & { c
         {...sheet}
         title={prompt}
         emptyMessage={t(`season.pairing.noneEligible.${sex}`)}
+        emptyAction={{
+          label: t(`season.pairing.addPartner.${sex}`),
+          onPress: () => router.navigate(`/animals/new?sex=${sex}`),
+        }}
         isEligible={(candidate) => isEligiblePartner(candidate, sex)}
         selectedIds={[animalId]}
         onSelect={({ id }) => onChange(id)}

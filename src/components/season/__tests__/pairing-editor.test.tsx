@@ -3,6 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { queryKeyRoots } from "@/api/query-keys";
 import { NewPairingScreen } from "@/components/season/pairing-editor-screens";
 import { queryClient } from "@/state/query-cache";
+import { chooseSheetAction } from "@/test/choose-sheet-action";
 import { buildAnimal, listQueuedMutations, preloadRecords } from "@/test/factories/records";
 import { serverSpeciesList } from "@/test/factories/server-catalog";
 import { pressButton } from "@/test/press-button";
@@ -37,4 +38,14 @@ it("renders only the eight likeliest outcomes of eight traits on each parent", a
   await renderEditor("leopard_gecko", ["Mack Snow", "Enigma", ...hetTraits.map((name) => `het ${name}`)]);
 
   expect(screen.getAllByRole("progressbar")).toHaveLength(8);
+});
+
+it("offers to add a male when there is none to choose", async () => {
+  preloadRecords({ animals: [] });
+  const { view } = await renderWithProviders(<NewPairingScreen />);
+  await pressButton("Choose a male");
+
+  await chooseSheetAction("Add a male");
+
+  expect(view.getPathnameWithParams()).toBe("/animals/new?sex=male");
 });
