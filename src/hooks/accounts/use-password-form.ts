@@ -13,13 +13,15 @@ const resetSchema = changeSchema.extend({ currentPassword: z.string() });
 
 interface PasswordFormOptions {
   needsCurrentPassword: boolean;
-  onSaved: () => void;
+  onSaved?: () => void;
+  navigateAfterSave?: () => void;
 }
 
 /** Not an editor form, whose draft would store the password on the device. */
 export function usePasswordForm({
   needsCurrentPassword,
   onSaved,
+  navigateAfterSave,
 }: PasswordFormOptions): SubmitForm<z.input<typeof changeSchema>> {
   const api = useApi();
   const storeAccount = useStoreAccount();
@@ -32,7 +34,8 @@ export function usePasswordForm({
     },
     onSaved: () => {
       showToast({ text: t("accounts.passwordSettings.saved") });
-      onSaved();
+      onSaved?.();
     },
+    navigateAfterSave,
   });
 }

@@ -60,9 +60,7 @@ export function useProfileEditor(): EditorForm<ProfileValues> {
   return useEditorForm({
     ...useProfileFormOptions(),
     draftName: "profile",
-    onSaved: () => {
-      showToast({ text: t("accounts.profile.saved") });
-      navigateBack();
-    },
+    onSaved: () => showToast({ text: t("accounts.profile.saved") }),
+    navigateAfterSave: navigateBack,
   });
 }

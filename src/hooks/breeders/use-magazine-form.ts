@@ -58,9 +58,7 @@ export function useMagazineForm(): EditorForm<MagazineValues> {
       links: account.links.map((url) => ({ url })),
     },
     saveValues,
-    onSaved: () => {
-      showToast({ text: t("breeders.editor.saved") });
-      navigateBack();
-    },
+    onSaved: () => showToast({ text: t("breeders.editor.saved") }),
+    navigateAfterSave: navigateBack,
   });
 }

@@ -61,7 +61,7 @@ export function useAnimalForm(animal: LocalAnimal | undefined, initialSex: Sex |
     schema: createAnimalSchema(records, animal, currentDate),
     defaultValues: initialValues ?? buildNewAnimalValues(records, initialSex),
     saveValues,
-    onSaved: (newAnimalId) => (newAnimalId ? router.replace(`/animals/${newAnimalId}`) : navigateBack()),
+    navigateAfterSave: (newAnimalId) => (newAnimalId ? router.replace(`/animals/${newAnimalId}`) : navigateBack()),
     onError: (error) => hasErrorCode(error, LIMIT_ERROR_CODE) && openMembership("animals"),
   });
   const status = useWatch({ control: editor.form.control, name: "status" });

@@ -46,7 +46,19 @@ export function useEditorForm<Values extends FieldValues, Output, Result>({
     setHasChanges(false);
   }
 
-  const allowRemoval = usePreventRemove(hasChanges, async ({ repeat }) => {
+  const submitForm = useSubmitForm<Values, Output, Result>({
+    ...options,
+    defaultValues: { ...savedValues, ...restoredDraft },
+    onSaved: (result) => {
+      discardDraft();
+      allowRemoval();
+      playHaptic("success");
+      onSaved?.(result);
+    },
+  });
+
+  // A save continues after the screen closes and a failure keeps the draft, so leaving during it loses nothing.
+  const allowRemoval = usePreventRemove(hasChanges && !submitForm.isSaving, async ({ repeat }) => {
     const isConfirmed = await confirmAction({
       title: t("common.discard.title"),
       message: t("common.discard.message"),
@@ -57,17 +69,6 @@ export function useEditorForm<Values extends FieldValues, Output, Result>({
     if (!isConfirmed) return;
     discardDraft();
     repeat();
-  });
-
-  const submitForm = useSubmitForm<Values, Output, Result>({
-    ...options,
-    defaultValues: { ...savedValues, ...restoredDraft },
-    onSaved: (result) => {
-      discardDraft();
-      allowRemoval();
-      playHaptic("success");
-      onSaved?.(result);
-    },
   });
 
   const { subscribe } = submitForm.form;

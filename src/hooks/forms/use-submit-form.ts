@@ -1,5 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 import { useRef } from "react";
 import { useForm, type DefaultValues, type FieldPath, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -7,12 +8,16 @@ import type { z } from "zod";
 
 import { ApiError } from "@/api/api-error";
 import { getErrorText, translateErrorCode } from "@/api/error-text";
+import { t } from "@/i18n";
+import { showToast } from "@/state/toast";
 
 export interface SubmitFormOptions<Values extends FieldValues, Output, Result> {
   schema: z.ZodType<Output, Values>;
   defaultValues: NoInfer<Values & DefaultValues<Values>>;
   saveValues: (values: Output) => Promise<Result>;
   onSaved?: (result: Result) => void;
+  /** Runs after `onSaved`, unless the user has left the screen during the save. */
+  navigateAfterSave?: (result: Result) => void;
   /** For an error that needs more than a message, such as a tier limit. */
   onError?: (error: Error) => void;
 }
@@ -34,8 +39,10 @@ export function useSubmitForm<Values extends FieldValues, Output, Result>({
   defaultValues,
   saveValues,
   onSaved,
+  navigateAfterSave,
   onError,
 }: SubmitFormOptions<Values, Output, Result>): SubmitForm<Values, Output> {
+  const navigation = useNavigation();
   const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   // A ref, because a second tap can arrive before the next render.
   const isSubmittingRef = useRef(false);
@@ -49,9 +56,15 @@ export function useSubmitForm<Values extends FieldValues, Output, Result>({
 
   const mutation = useMutation({
     mutationFn: saveValues,
-    onSuccess: (result) => onSaved?.(result),
+    onSuccess: (result) => {
+      onSaved?.(result);
+      if (navigation.isFocused()) navigateAfterSave?.(result);
+    },
     onError: (error) => {
       for (const { name, message } of getFieldErrors(error)) form.setError(name, { message }, { shouldFocus: true });
+      if (!navigation.isFocused()) {
+        showToast({ text: t("common.notSaved", { reason: getErrorText(error) }), isError: true });
+      }
       onError?.(error);
     },
     onSettled: () => {

@@ -35,11 +35,11 @@ export function useNewListingForm(animalId: string, defaultCurrency: string): Ed
       return unwrapResponse(api.POST("/listings", { body: { animalId, ...values } }));
     },
     onSaved: (listing) => {
-      router.replace(`/l/${listing.id}`);
       storeListing(listing);
       showToast({ text: t("listings.form.published", { name: listing.name }) });
       void requestPushPermission();
     },
+    navigateAfterSave: (listing) => router.replace(`/l/${listing.id}`),
     onError: refreshStaleData,
   });
 }
@@ -55,8 +55,8 @@ export function useEditListingForm({ id, price, currency, description }: Listing
     onSaved: (listing) => {
       storeListing(listing);
       showToast({ text: t("listings.form.updated") });
-      navigateBack();
     },
+    navigateAfterSave: navigateBack,
     onError: refreshStaleData,
   });
 }

@@ -20,7 +20,6 @@ export function useDeleteLoungeItem(onPostDeleted?: () => void): (item: LoungeIt
     removeCachedItem(queryClient, postKeys.lounge, id);
     // The server also deletes the notifications of its comments.
     void queryClient.invalidateQueries({ queryKey: INBOX_QUERY_KEY });
-    onPostDeleted?.();
   }
 
   async function deleteComment({ id, postId }: LoungeItem): Promise<void> {
@@ -42,6 +41,7 @@ export function useDeleteLoungeItem(onPostDeleted?: () => void): (item: LoungeIt
       confirmLabel: t("common.delete"),
       isDestructive: true,
     });
-    if (isConfirmed) mutate(item);
+    // A callback of `mutate` is dropped on unmount, so `onPostDeleted` does not close another screen.
+    if (isConfirmed) mutate(item, { onSuccess: item.kind === "post" ? onPostDeleted : undefined });
   };
 }

@@ -44,10 +44,10 @@ export function usePostForm(): EditorForm<z.input<typeof postSchema>> {
     },
     onSaved: (post) => {
       prependCachedItem(queryClient, postKeys.lounge, post);
-      router.dismissTo("/lounge");
       showToast({ text: t("posts.compose.posted") });
       void requestPushPermission();
     },
+    navigateAfterSave: () => router.dismissTo("/lounge"),
   });
 
   const { subscribe, setValue, getFieldState, trigger } = editor.form;

@@ -42,7 +42,7 @@ export function useReviewForm({ id, slug, ownReview }: Magazine): EditorForm<Rev
     onSaved: () => {
       invalidateRatings();
       showToast({ text: t("reviews.editor.saved") });
-      navigateBack();
     },
+    navigateAfterSave: navigateBack,
   });
 }

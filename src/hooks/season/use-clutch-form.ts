@@ -95,7 +95,7 @@ export function useClutchForm(target: ClutchFormTarget): ClutchForm {
       if (!clutch) return addClutch(values);
       updateClutch(clutch.id, pickChangedFields(convertClutchFormValues(initialValues, temperatureUnit), values));
     },
-    onSaved: navigateBack,
+    navigateAfterSave: navigateBack,
   });
 
   function selectPairing(pairing: LinkedPairing): void {

@@ -51,7 +51,7 @@ export function useHatchlingForm(egg: LinkedEgg, { id, name, morphs, photos }: L
       if (hatchedOn) updateEgg(egg.id, { status: "hatched", hatchedOn });
       updateAnimal(id, animalChanges);
     },
-    onSaved: () => {
+    navigateAfterSave: () => {
       if (nextScreenRef.current === "label") router.replace({ pathname: "/labels", params: { animalIds: id } });
       else navigateBack();
     },

@@ -51,7 +51,7 @@ export function usePairingForm(target: PairingFormTarget): PairingForm {
     schema: createPairingSchema(animals, pairing),
     defaultValues: initialValues,
     saveValues: savePairing,
-    onSaved: (pairingId) => (pairing ? navigateBack() : router.replace(`/pairings/${pairingId}`)),
+    navigateAfterSave: (pairingId) => (pairing ? navigateBack() : router.replace(`/pairings/${pairingId}`)),
   });
   const [maleId, femaleId] = useWatch({ control: editor.form.control, name: ["maleId", "femaleId"] });
   const male = animals.get(maleId);

@@ -8,7 +8,7 @@ import { navigateBack } from "@/utils/navigation";
 
 export function PasswordScreen() {
   const { hasPassword } = useAccount();
-  const editor = usePasswordForm({ needsCurrentPassword: hasPassword, onSaved: navigateBack });
+  const editor = usePasswordForm({ needsCurrentPassword: hasPassword, navigateAfterSave: navigateBack });
   const { control, setFocus } = editor.form;
   const mode = hasPassword ? "change" : "create";
   return (
