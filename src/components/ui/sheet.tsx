@@ -44,14 +44,14 @@ export function Sheet({ isOpen, onDismiss, ...panelProps }: SheetProps) {
   const { onClose } = panelProps;
   return (
     <OverlayModal isOpen={isOpen} onClose={onClose} onDismiss={onDismiss} backgroundColor={colors.backdrop}>
-      <Pressable
-        role="button"
-        aria-label={t("common.dismiss")}
-        onPress={() => onClose()}
-        style={StyleSheet.absoluteFill}
-      />
       {/* The keyboard covers the panel's padding for the home indicator. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.keyboardArea}>
+        <Pressable
+          role="button"
+          aria-label={t("common.dismiss")}
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <SheetPanel {...panelProps} />
       </KeyboardAvoidingView>
     </OverlayModal>
