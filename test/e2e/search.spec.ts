@@ -54,6 +54,33 @@ test("dragging the lower thumb to the middle of the slider selects 18+ months", 
   await expect(getVisibleText(page, "18+ months")).toBeVisible();
 });
 
+test("the age slider keeps its position when a sex narrows the morphs above it", async ({ page, apiUrl }) => {
+  const breeder = await createBreeder(apiUrl);
+  const maleMorphs = ["Harlequin", "Pinstripe", "Dalmatian", "Cappuccino", "Axanthic", "Tricolor"];
+  await seedListing(breeder, { sex: "male", morphs: maleMorphs });
+  await seedListing(breeder, { sex: "female", morphs: ["Lilly White"] });
+  await openAppAs(page, await createKeeper(apiUrl));
+  await openFilterSheet(page);
+  const maleMorphChip = page.getByRole("checkbox", { name: "Harlequin, 1" });
+  const thumb = page.getByRole("slider", { name: "Minimum age" });
+  await maleMorphChip.hover();
+  const expectedBox = await thumb.boundingBox();
+
+  await page.getByRole("checkbox", { name: "Female" }).click();
+  await expect(maleMorphChip).toBeHidden();
+
+  expect(await thumb.boundingBox()).toEqual(expectedBox);
+});
+
+test("a tap outside a filter sheet closes it", async ({ page, apiUrl }) => {
+  await openAppAs(page, await createKeeper(apiUrl));
+  await page.getByRole("button", { name: "Sex", exact: true }).click();
+
+  await page.getByRole("button", { name: "Dismiss" }).click();
+
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
 test("a price typed with a thousands separator filters the grid", async ({ page, apiUrl }) => {
   await seedTwoListings(apiUrl);
   await openAppAs(page, await createKeeper(apiUrl));
