@@ -13,6 +13,8 @@ from lamella.core.errors import NotFoundError
 MAX_BASE_SLUG_LENGTH = 48
 # For a name without letters or digits, such as one of only emoji.
 FALLBACK_BASE_SLUG = "breeder"
+# A link that is copied from a sentence can end in one of these.
+TRAILING_PUNCTUATION = ".,;:!) "
 
 _CURRENT_OWNER_ID = select(User.id).where(User.slug == bindparam("slug")).scalar_subquery()
 _FORMER_OWNER_ID = select(SlugClaim.user_id).where(SlugClaim.slug == bindparam("slug")).scalar_subquery()
@@ -33,7 +35,7 @@ def assign_slug(session: Session, *, user: User) -> None:
 
 def get_breeder_by_slug(session: Session, *, slug: str) -> User:
     """Return the breeder whose current or former slug is `slug`. Raise NotFoundError unless the shop is public."""
-    user = session.scalar(_USER_BY_SLUG, {"slug": slug.lower()})
+    user = session.scalar(_USER_BY_SLUG, {"slug": slug.lower().rstrip(TRAILING_PUNCTUATION)})
     if user is None or not user.has_public_shop:
         raise NotFoundError("breeder_not_found", f"slug={slug!r} belongs to no public shop")
     return user

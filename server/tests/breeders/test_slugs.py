@@ -76,6 +76,10 @@ def test_slug_lookup_ignores_case(client, breeder):
     assert client.get("/breeders/Fern-Hollow").json()["id"] == breeder.user_id
 
 
+def test_link_copied_with_a_full_stop_opens(client, breeder):
+    assert client.get("/b/fern-hollow.").status_code == 200
+
+
 def test_keepers_slug_is_not_found(client, keeper):
     assert get_error(client.get(f"/breeders/{keeper.slug}")) == (404, "breeder_not_found")
 
