@@ -60,6 +60,10 @@ module.exports = defineConfig([
         "error",
         { name: "date-fns", message: "Import date-fns/<function>. Metro bundles all that the index exports." },
       ],
+      "no-restricted-properties": [
+        "error",
+        { object: "router", property: "push", message: "Use router.navigate, which ignores a second tap." },
+      ],
       "import/no-restricted-paths": [
         "error",
         { zones: [...layerZones, { target: ["./index.ts", "./src"], from: ["./dev", "./test"] }] },
