@@ -61,13 +61,12 @@ test("the age slider keeps its position when a sex narrows the morphs above it",
   await seedListing(breeder, { sex: "female", morphs: ["Lilly White"] });
   await openAppAs(page, await createKeeper(apiUrl));
   await openFilterSheet(page);
-  const maleMorphChip = page.getByRole("checkbox", { name: "Harlequin, 1" });
   const thumb = page.getByRole("slider", { name: "Minimum age" });
-  await maleMorphChip.hover();
+  await page.getByRole("checkbox", { name: "Harlequin, 1" }).hover();
   const expectedBox = await thumb.boundingBox();
 
   await page.getByRole("checkbox", { name: "Female" }).click();
-  await expect(maleMorphChip).toBeHidden();
+  await page.getByRole("checkbox", { name: "Harlequin, 0" }).waitFor();
 
   expect(await thumb.boundingBox()).toEqual(expectedBox);
 });

@@ -11,7 +11,7 @@ from lamella.search.criteria import Criteria, build_viewer_criteria
 from lamella.search.index_scans import build_conditions, select_matching_ids
 from lamella.search.keys import build_key, resolve_morph_name
 from lamella.search.models import SearchMorph
-from lamella.search.schemas import MorphCount, MorphCountParameters, MorphCounts, MorphMatch
+from lamella.search.schemas import FilterParameters, MorphCount, MorphCountParameters, MorphCounts, MorphMatch
 from lamella.search.suggestions import suggest_morphs
 
 # Counting every morph would read the whole index. A sample of the results, with this many listings for each
@@ -31,7 +31,7 @@ def count_morphs(transaction: Transaction, *, parameters: MorphCountParameters, 
     if parameters.morph_query:
         names = _find_morph_names(session, morph_query=parameters.morph_query, species_key=criteria.species_key)
     else:
-        names = _rank_morph_names(session, criteria=criteria, sample_size=parameters.limit * SAMPLE_SIZE_PER_MORPH)
+        names = _list_commonest_names(transaction, parameters=parameters, criteria=criteria, viewer=viewer)
     selected_names = [resolve_morph_name(name, species=parameters.species) for name in parameters.morph]
     items = _count_each_morph(session, names=[*names[: parameters.limit], *selected_names], criteria=criteria)
     return MorphCounts(items=sorted(items, key=lambda item: -item.count), has_more=len(names) > parameters.limit)
@@ -40,6 +40,20 @@ def count_morphs(transaction: Transaction, *, parameters: MorphCountParameters, 
 def _find_morph_names(session: Session, *, morph_query: str, species_key: str | None) -> list[str]:
     morphs = suggest_morphs(session, query=morph_query)
     names = [morph.name for morph in morphs if species_key is None or morph.species in {species_key, None}]
+    return list(dict.fromkeys(names))
+
+
+def _list_commonest_names(
+    transaction: Transaction, *, parameters: MorphCountParameters, criteria: Criteria, viewer: User
+) -> list[str]:
+    """Return the morphs of the results. Those that the filters rule out follow, so that the list keeps its length."""
+    sample_size = parameters.limit * SAMPLE_SIZE_PER_MORPH
+    names = _rank_morph_names(transaction.session, criteria=criteria, sample_size=sample_size)
+    if len(names) > parameters.limit:
+        return names
+    scope = FilterParameters(query=parameters.query, species=parameters.species, include_hets=parameters.include_hets)
+    scope_criteria = build_viewer_criteria(transaction, parameters=scope, viewer=viewer)
+    names += _rank_morph_names(transaction.session, criteria=scope_criteria, sample_size=sample_size)
     return list(dict.fromkeys(names))
 
 

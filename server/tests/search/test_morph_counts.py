@@ -19,6 +19,16 @@ def test_commonest_visual_morph_comes_first(keeper):
     assert get_morph_counts(keeper) == [("Lilly White", 3), ("Harlequin", 2), ("Flame", 1)]
 
 
+def test_morph_that_the_filters_rule_out_comes_last_with_count_zero(keeper):
+    counts = get_morph_counts(keeper, morph="Harlequin", morphMatch="all")
+
+    assert counts == [("Harlequin", 2), ("Lilly White", 2), ("Flame", 0)]
+
+
+def test_morphs_of_other_species_are_not_offered(keeper):
+    assert get_morph_counts(keeper, species="leopard_gecko") == []
+
+
 def test_include_hets_adds_carried_trait(keeper):
     assert ("Axanthic", 1) in get_morph_counts(keeper, includeHets=True)
 

@@ -11,13 +11,10 @@ import type { FilterForm } from "@/hooks/search/use-filter-form";
 import { t } from "@/i18n";
 import { joinWithDots } from "@/utils/join-text";
 
-/** Five rows of chips. An expanded list shrinks to this height, which limits the gap below few options. */
-const MAX_RESERVED_HEIGHT = 220;
-
 export function MorphFilter({ form }: { form: FilterForm }) {
   const { morph, morphMatch, includeHets } = form.filters;
   const [morphQuery, setMorphQuery] = useState("");
-  // The options keep their height when a query or another filter narrows them, so no control moves during a touch.
+  // The options don't shrink while a query narrows them, so the field stays in place.
   const [optionsHeight, setOptionsHeight] = useState(0);
   const selectedCountText = morph.length > 0 && t("search.morph.selectedCount", { count: morph.length });
   const matchButton = (
@@ -33,7 +30,7 @@ export function MorphFilter({ form }: { form: FilterForm }) {
       <SearchField placeholder={t("search.morph.find")} value={morphQuery} onChangeText={setMorphQuery} />
       <VStack
         gap="sm"
-        style={{ minHeight: morphQuery ? optionsHeight : Math.min(optionsHeight, MAX_RESERVED_HEIGHT) }}
+        style={{ minHeight: morphQuery ? optionsHeight : 0 }}
         onLayout={(event) => setOptionsHeight(Math.floor(event.nativeEvent.layout.height))}
       >
         <MorphOptionChips form={form} morphQuery={morphQuery.trim()} />

@@ -37,6 +37,7 @@ export function MorphOptionChips({ form, morphQuery }: { form: FilterForm; morph
             key={name}
             role="checkbox"
             label={name}
+            variant={listingCount?.count === 0 ? "muted" : "outlined"}
             detail={listingCount && formatListingCount(listingCount)}
             icon={selectedNames.includes(name) ? "checkmark" : undefined}
             isSelected={selectedNames.includes(name)}

@@ -9,7 +9,12 @@ import { createStylesHook } from "@/hooks/use-color-tokens";
 import { useServices } from "@/hooks/use-services";
 import { joinWithCommas } from "@/utils/join-text";
 
-const textColors = { outlined: "foreground", tinted: "brand", filled: "brandForeground" } as const;
+const textColors = {
+  outlined: "foreground",
+  muted: "mutedForeground",
+  tinted: "brand",
+  filled: "brandForeground",
+} as const;
 
 interface ChipProps {
   label: string;
@@ -85,6 +90,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
   },
   outlined: { backgroundColor: colors.card, borderColor: colors.outline },
+  muted: { borderColor: colors.outline },
   tinted: { backgroundColor: colors.brandTint, borderColor: colors.brandTint },
   filled: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
