@@ -1,5 +1,6 @@
 """Turns typed text into requirements: `crested lily white` needs that species and that morph."""
 
+import re
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -14,7 +15,9 @@ from lamella.search.models import NameKind, SearchName
 MAX_PHRASE_COUNT = 8
 HET_WORD = "het"
 # On their own, these words rule out no listing.
-IGNORED_WORDS = frozenset({"gecko", "geckos", "reptile", "reptiles", HET_WORD})
+IGNORED_WORDS = frozenset({"gecko", "geckos", "reptile", "reptiles", "and", "for", "sale", HET_WORD})
+# `100% het`, `pos het` and `heterozygous`, as `build_key` folds them.
+HET_NOTATION_PATTERN = re.compile(r"\b(?:\d{1,3} ?)?(?:pos(?:s|sible)? ?)?het(?:s|erozygous)?\b")
 
 
 @dataclass
@@ -41,13 +44,13 @@ class Requirement:
 
 
 def mentions_hets(query: str) -> bool:
-    return HET_WORD in build_key(query).split()
+    return HET_WORD in _split_words(query)
 
 
 def split_phrases(query: str) -> list[str]:
     """Split `query` into words, except that the words of one catalogue name stay together."""
     phrases: list[str] = []
-    for word in build_key(query).split():
+    for word in _split_words(query):
         if phrases and find_catalog_names(f"{phrases[-1]} {word}"):
             phrases[-1] += f" {word}"
         else:
@@ -68,6 +71,17 @@ def resolve_query(session: Session, *, query: str) -> list[Requirement]:
             if suffix.startswith(phrase):
                 requirement.add_alternative(kind, key)
     return _merge_shop_requirements(list(requirements.values()))
+
+
+def _split_words(query: str) -> list[str]:
+    return [_singularize_word(word) for word in HET_NOTATION_PATTERN.sub(HET_WORD, build_key(query)).split()]
+
+
+def _singularize_word(word: str) -> str:
+    """Return `crestie` for `cresties` and `male` for `males`. Other words, such as a shop's, are kept."""
+    singular = word.removesuffix("s")
+    is_known = singular in list(Sex) or find_catalog_names(f"{singular} ")
+    return singular if is_known and not find_catalog_names(word) else word
 
 
 def _merge_shop_requirements(requirements: list[Requirement]) -> list[Requirement]:
