@@ -63,6 +63,8 @@ export function MessageList({ chat, thread }: { chat: ChatThreadState; thread: C
           onEndReached: chat.loadEarlierMessages,
           onEndReachedThreshold: 1,
           initialNumToRender: 20,
+          // In screen heights. GiftedChat renders every mounted row again for each new message.
+          windowSize: 7,
           contentContainerStyle: styles.content,
         }}
         isAlignedTop="auto"
