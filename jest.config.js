@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 // West of UTC, a calendar date that is parsed as UTC shows as the previous day.
@@ -6,6 +8,8 @@ process.env.TZ = "America/Los_Angeles";
 module.exports = {
   // The first route test of a cold run transforms the whole app.
   testTimeout: 180_000,
+  // The default leaves one core idle, which on a two-core machine doubles the time.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
