@@ -10,6 +10,8 @@ module.exports = {
   testTimeout: 180_000,
   // The default leaves one core idle, which on a two-core machine doubles the time.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker keeps the modules of its earlier test files, and then spends its time on garbage collection.
+  workerIdleMemoryLimit: "1GB",
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,6 +1,8 @@
 import { notifyManager } from "@tanstack/react-query";
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+// expo-router's test library loads Reanimated and then replaces it with this module, which would load a second copy.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("@react-native-community/datetimepicker", () => ({
