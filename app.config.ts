@@ -11,7 +11,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: "Lamella",
     slug: "lamella",
-    version: "1.0.0",
+    version: "1.1.0",
     scheme: "lamella",
     platforms: ["ios", "android"],
     orientation: "portrait",
