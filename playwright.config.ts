@@ -9,7 +9,8 @@ const runningAppUrl = process.env.APP_URL;
 // The headless shell runs a test in about half the time of the full browser.
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? which.sync("chromium-headless-shell", { nothrow: true }) ?? which.sync("chromium");
-const launchOptions = { executablePath: chromiumPath, args: ["--disable-gpu"] };
+// Hinting would round the width of each letter to whole pixels.
+const launchOptions = { executablePath: chromiumPath, args: ["--disable-gpu", "--font-render-hinting=none"] };
 // The production entry sends no CORS headers, which a phone does not need.
 const productionEntryOptions = {
   launchOptions: { ...launchOptions, args: [...launchOptions.args, "--disable-web-security"] },

@@ -39,6 +39,10 @@ test("filters", async ({ page, apiUrl }) => {
   await expect(page.getByRole("button", { name: /^Show \d geckos/ })).toBeVisible();
   await page.getByRole("radio", { name: "All" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "search/filters");
+  await page.getByRole("checkbox", { name: "Unsexed" }).click();
+  await page.getByRole("checkbox", { name: "Lilly White, 0" }).waitFor();
+  await captureScreen(page, "search/filters-ruled-out-morphs");
+  await page.getByRole("checkbox", { name: "Unsexed" }).click();
 
   await page.getByRole("button", { name: /^Show \d+ geckos/ }).click();
   await expect(getListingCards(page).first()).toBeVisible();

@@ -97,6 +97,8 @@ test("empty states", async ({ page, apiUrl }) => {
   await pressButton(page, "Add a pairing");
   await pressButton(page, "Save pairing");
   await captureWithText(page, "Choose one of your active males.", "season/pairing-editor-invalid");
+  await pressButton(page, /Choose a male/);
+  await captureWithText(page, "Add a male", "season/partner-picker-empty");
   await page.goto("/clutches/unknown");
   await captureWithText(page, "Clutch not found", "season/clutch-not-found");
 });
