@@ -19,7 +19,7 @@ textarea {
 }
 
 .confirm-dialog {
-  width: 270px;
+  width: min(270px, 100vw - 80px);
   padding: 24px 20px 16px;
   border: 0;
   border-radius: 28px;
