@@ -15,14 +15,14 @@ export function CurrentPlanCard({ renewsAt }: { renewsAt: string | null }) {
   return (
     <Card style={styles.card}>
       <VStack gap="xs" style={styles.header}>
-        <FootprintTrail color="brandForeground" />
-        <AppText variant="overline" color="brandForeground">
+        <FootprintTrail color="bannerForeground" />
+        <AppText variant="overline" color="bannerForeground">
           {t("membership.yourPlan")}
         </AppText>
-        <AppText role="heading" variant="headline" color="brandForeground">
+        <AppText role="heading" variant="headline" color="bannerForeground">
           {t("membership.planName", { tier: t(`membership.tiers.${account.tier}`) })}
         </AppText>
-        <AppText color="brandForeground">{describeTierTerm(account, renewsAt)}</AppText>
+        <AppText color="bannerForeground">{describeTierTerm(account, renewsAt)}</AppText>
       </VStack>
       <VStack gap="lg" style={styles.usage}>
         {account.isBreeder ? (
@@ -40,6 +40,6 @@ export function CurrentPlanCard({ renewsAt }: { renewsAt: string | null }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: { padding: 0, overflow: "hidden" },
-  header: { padding: spacingScale.lg, overflow: "hidden", backgroundColor: colors.brand },
+  header: { padding: spacingScale.lg, overflow: "hidden", backgroundColor: colors.banner },
   usage: { padding: spacingScale.lg },
 }));

@@ -19,6 +19,6 @@ const styles = StyleSheet.create({
     gap: spacingScale.md,
     padding: spacingScale.lg,
     borderRadius: radiusScale.card,
-    backgroundColor: colorTokens.light.brand,
+    backgroundColor: colorTokens.dark.banner,
   },
 });

@@ -17,17 +17,17 @@ export function HeadlineCard({ overline, title, message, children }: HeadlineCar
   const styles = useStyles();
   return (
     <VStack gap="lg" style={styles.card}>
-      <FootprintTrail color="brandForeground" />
+      <FootprintTrail color="bannerForeground" />
       <VStack gap="xs">
         {overline ? (
-          <AppText variant="overline" color="brandForeground">
+          <AppText variant="overline" color="bannerForeground">
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant="headline" color="brandForeground">
+        <AppText role="heading" variant="headline" color="bannerForeground">
           {title}
         </AppText>
-        <AppText color="brandForeground">{message}</AppText>
+        <AppText color="bannerForeground">{message}</AppText>
       </VStack>
       {children}
     </VStack>
@@ -38,7 +38,7 @@ const useStyles = createStylesHook((colors) => ({
   card: {
     padding: spacingScale.lg,
     borderRadius: radiusScale.card,
-    backgroundColor: colors.brand,
+    backgroundColor: colors.banner,
     overflow: "hidden",
   },
 }));

@@ -55,5 +55,5 @@ const useStyles = createStylesHook((colors) => ({
   track: { flexDirection: "row", borderRadius: radiusScale.full, backgroundColor: colors.muted },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   pill: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacingScale.sm, borderRadius: radiusScale.full },
-  selectedPill: { backgroundColor: colors.card, boxShadow: RAISED_SHADOW },
+  selectedPill: { backgroundColor: colors.raised, boxShadow: RAISED_SHADOW },
 }));

@@ -27,7 +27,7 @@ export function ProfileCard() {
         {isBreeder && cover ? (
           <PhotoImage isFullSize photo={cover} style={StyleSheet.absoluteFill} />
         ) : (
-          <FootprintTrail color="brandForeground" />
+          <FootprintTrail color="bannerForeground" />
         )}
       </View>
       <VStack gap="sm" style={styles.body}>
@@ -63,7 +63,7 @@ export function ProfileCard() {
 
 const useStyles = createStylesHook((colors) => ({
   card: { padding: 0, overflow: "hidden" },
-  banner: { height: 112, overflow: "hidden", backgroundColor: colors.brand },
+  banner: { height: 112, overflow: "hidden", backgroundColor: colors.banner },
   body: { padding: spacingScale.lg, paddingTop: 0 },
   avatarRing: {
     marginTop: -AVATAR_SIZE / 2,
